@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TodoAMano</string>
+  <string name="app_name">Todo a Mano</string>
 </resources>
