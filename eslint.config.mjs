@@ -36,6 +36,15 @@ export default [
       'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
       'react/jsx-props-no-spreading': 'off',
       'react/react-in-jsx-scope': 'off',
+      // Packages first, then the project's own files, each in alphabetical order.
+      'import-x/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // Redux Toolkit's reducers write to a draft.
       'no-param-reassign': ['error', { props: true, ignorePropertyModificationsFor: ['state'] }],
       'import-x/extensions': ['error', 'ignorePackages', { js: 'never' }],
@@ -88,6 +97,10 @@ export default [
     files: [...TESTS, 'test/**'],
     ignores: ['test/browser/**'],
     languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } },
+  },
+  {
+    files: TESTS,
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }] },
   },
   { linterOptions: { noInlineConfig: true } },
 ];

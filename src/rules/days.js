@@ -1,0 +1,82 @@
+import { addDays, datesBetween, instantOf } from './dates';
+import { groupsOf, idsOf, objectFrom, sortBy, unique } from './lists';
+import { isAwaited, isMarked } from './marking';
+import { dosesOn, hasEnded, isAsNeeded } from './schedules';
+
+/** `days` maps a date to its doses. The store holds only the open days; the rest is history. */
+const DAYS_AHEAD = 7;
+
+export const openDates = today => datesBetween(addDays(today, -1), addDays(today, DAYS_AHEAD));
+
+export const daysFrom = doses =>
+  Object.fromEntries(groupsOf(doses, ({ date }) => date).map(ofDay => [ofDay[0].date, ofDay]));
+
+const inTimeOrder = doses => sortBy(doses, ({ time, id }) => time + id);
+
+export const withDose = (doses, dose) => {
+  const others = doses.filter(({ id }) => id !== dose.id);
+  return dose.asNeeded && !isMarked(dose) ? others : inTimeOrder([...others, dose]);
+};
+
+export const withoutMedicines = (days, medicineIds) =>
+  objectFrom(Object.keys(days), date =>
+    days[date].filter(({ medicineId }) => !medicineIds.includes(medicineId))
+  );
+
+/** A day's doses by the current schedules. A marked dose is never generated again. */
+export const planDay = (medicines, date, known = []) => {
+  const marked = known.filter(isMarked);
+  const markedIds = idsOf(marked);
+  const scheduled = medicines.flatMap(medicine => dosesOn(medicine, date));
+  return inTimeOrder([...marked, ...scheduled.filter(({ id }) => !markedIds.includes(id))]);
+};
+
+/** An edit applies from today on. Earlier days stay as they were. */
+export const replanDays = (medicines, days, today) =>
+  objectFrom(Object.keys(days), date =>
+    date < today ? days[date] : planDay(medicines, date, days[date])
+  );
+
+/** The dates that went by with no doses generated, because the app stayed closed. */
+const missedDates = (generatedThrough, today) =>
+  generatedThrough === null ? [] : datesBetween(addDays(generatedThrough, 1), addDays(today, -1));
+
+export const datesToRoll = ({ days, generatedThrough }, today) =>
+  unique([...Object.keys(days), ...missedDates(generatedThrough, today), ...openDates(today)]);
+
+/** Every day that a move to `today` touches. `history` matters when the clock has gone back. */
+export const rollDays = (regimen, history, today) => {
+  const medicines = Object.values(regimen.medicines);
+  const missed = new Set(missedDates(regimen.generatedThrough, today));
+  return objectFrom(datesToRoll(regimen, today), date => {
+    const known = regimen.days[date] ?? history[date] ?? [];
+    return date >= today || missed.has(date) ? planDay(medicines, date, known) : known;
+  });
+};
+
+export const hasDosesFrom = (medicine, date) =>
+  medicine.active && !isAsNeeded(medicine) && !hasEnded(medicine, date);
+
+/**
+ * Hands `visit` each day's unanswered doses in time order, until it returns true, the medicines end
+ * or the horizon is reached. Returns the date on which it stopped.
+ */
+export const visitComingDays = ({ medicines, days, today, horizonDays }, visit) => {
+  const horizon = addDays(today, horizonDays);
+  const hasMore = date => date < horizon && medicines.some(each => hasDosesFrom(each, date));
+  const awaitedOn = date => planDay(medicines, date, days[date]).filter(isAwaited);
+
+  let date = today;
+  while (hasMore(date) && !visit(awaitedOn(date))) date = addDays(date, 1);
+  return date;
+};
+
+/** The next unanswered doses of a medicine, at or after `now`. */
+export const nextDoses = ({ medicine, days, today, now }, count) => {
+  const found = [];
+  visitComingDays({ medicines: [medicine], days, today, horizonDays: 3 * 366 }, doses => {
+    found.push(...doses.filter(dose => instantOf(dose) >= now));
+    return found.length >= count;
+  });
+  return found.slice(0, count);
+};

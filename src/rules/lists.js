@@ -1,0 +1,23 @@
+export const unique = items => [...new Set(items)];
+
+/** A sorted copy, by a number or by text that sorts as written, such as a date. */
+export const sortBy = (items, keyOf) =>
+  [...items].sort((a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b)));
+
+/** Lists of the items that share a key, in the order in which each key first appears. */
+export const groupsOf = (items, keyOf) => {
+  const groups = new Map();
+  items.forEach(item => {
+    const key = keyOf(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  });
+  return [...groups.values()];
+};
+
+export const objectFrom = (keys, valueOf) =>
+  Object.fromEntries(keys.map(key => [key, valueOf(key)]));
+
+export const byId = records => Object.fromEntries(records.map(record => [record.id, record]));
+
+export const idsOf = records => records.map(({ id }) => id);
