@@ -1,0 +1,67 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import { stringsOf } from '.';
+import { TEST_ALERT_ID } from '../rules/alerts';
+import { idsOf } from '../rules/lists';
+import { formatAmount } from './amountText';
+import { clockHourOf, formatTime } from './dateText';
+import { formatMedicineName } from './medicineText';
+
+const t = stringsOf('alerts');
+
+// Sixty alerts repeat the same few titles and lines, so each is worded once.
+const doseTitle = weakMapMemoize(time =>
+  t('doseTitle', { count: clockHourOf(time), time: formatTime(time) })
+);
+const doseLine = weakMapMemoize((name, strength, amount, form) =>
+  t('doseLine', {
+    name: formatMedicineName({ name, strength }),
+    amount: formatAmount(amount, form),
+  })
+);
+
+/** An alert can be read hours later, so it names the time, the medicines and the amounts. */
+const describeDoses = (doses, { medicinesById, hideNames }) => {
+  const lineOf = ({ medicineId, strength, amount, form }) =>
+    doseLine(medicinesById[medicineId].name, strength, amount, form);
+  return {
+    title: doseTitle(doses[0].time),
+    body: hideNames
+      ? t('hiddenDoses', { count: doses.length })
+      : doses.map(lineOf).sort().join('\n'),
+    doseIds: idsOf(doses),
+  };
+};
+
+const describeFollowUp = (doses, settings) => {
+  const text = describeDoses(doses, settings);
+  return { ...text, body: `${t('followUp')}\n${text.body}` };
+};
+
+const TEXT_BY_KIND = {
+  dose: describeDoses,
+  snooze: describeDoses,
+  firstFollowUp: describeFollowUp,
+  secondFollowUp: describeFollowUp,
+  endingSoon: () => ({ title: t('endingSoon'), body: t('openToContinue') }),
+  ended: () => ({ title: t('ended'), body: t('openToContinue') }),
+};
+
+/** Turns planned alerts into the occurrences that a ReminderScheduler takes. */
+export const describeAlerts = (alerts, medicinesById, { hideNames, reminderSound }) =>
+  alerts.map(({ id, kind, at, records }) => ({
+    id,
+    at,
+    silent: !reminderSound,
+    doseIds: [],
+    ...TEXT_BY_KIND[kind](records, { medicinesById, hideNames }),
+  }));
+
+export const describeTestAlert = (at, { reminderSound }) => ({
+  id: TEST_ALERT_ID,
+  at,
+  silent: !reminderSound,
+  doseIds: [],
+  title: t('testTitle'),
+  body: t('testBody'),
+});

@@ -1,0 +1,14 @@
+export { default as alerts } from './alerts.json';
+export { default as amounts } from './amounts.json';
+export { default as appointments } from './appointments.json';
+export { default as common } from './common.json';
+export { default as contacts } from './contacts.json';
+export { default as dates } from './dates.json';
+export { default as doses } from './doses.json';
+export { default as errors } from './errors.json';
+export { default as history } from './history.json';
+export { default as medicineForm } from './medicineForm.json';
+export { default as medicines } from './medicines.json';
+export { default as problems } from './problems.json';
+export { default as profile } from './profile.json';
+export { default as today } from './today.json';
