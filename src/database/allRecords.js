@@ -1,0 +1,27 @@
+import { profileSlice } from '../reducers/ProfileReducer';
+import { regimenSlice } from '../reducers/RegimenReducer';
+import { monthOf } from '../rules/dates';
+import { daysFrom } from '../rules/days';
+import { byId, groupsOf } from '../rules/lists';
+import { recentTakesOf } from '../rules/marking';
+import { FORMAT_KEY, monthKey, sliceKey } from './keys';
+import { FORMAT_VERSION } from './migrations';
+
+const sliceValue = (slice, fields) => ({
+  [sliceKey(slice.name)]: { ...slice.getInitialState(), ...fields },
+});
+
+const valuesByGroup = (doses, keyOf, valueOf) =>
+  Object.fromEntries(groupsOf(doses, keyOf).map(group => [keyOf(group[0]), valueOf(group)]));
+
+/** Lays plain lists of records out as stored values. The next launch opens today's days. */
+export const toStoredValues = ({ profile, medicines, doses, generatedThrough }) => ({
+  [FORMAT_KEY]: FORMAT_VERSION,
+  ...sliceValue(profileSlice, profile),
+  ...sliceValue(regimenSlice, {
+    medicines: byId(medicines),
+    generatedThrough,
+    recentTakes: valuesByGroup(doses, ({ medicineId }) => medicineId, recentTakesOf),
+  }),
+  ...valuesByGroup(doses, ({ date }) => monthKey(monthOf(date)), daysFrom),
+});

@@ -1,0 +1,37 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { MINUTE } from '../rules/dates';
+
+/** True only while the app runs, and never stored: storing `writeFailed` would loop. */
+const initialState = {
+  now: 0,
+  writeFailed: false,
+  /** 'granted', 'inexact', 'denied' or 'failed'. */
+  alerts: 'granted',
+  lastMark: null,
+};
+
+export const statusSlice = createSlice({
+  name: 'status',
+  initialState,
+  reducers: {
+    clockRead: (state, { payload: now }) => {
+      state.now = now - (now % MINUTE);
+    },
+    writeSettled: (state, { payload: { failed } }) => {
+      state.writeFailed = failed;
+    },
+    alertsChecked: (state, { payload: status }) => {
+      state.alerts = status;
+    },
+    undoOffered: (state, { payload: mark }) => {
+      state.lastMark = mark;
+    },
+    undoClosed: state => {
+      state.lastMark = null;
+    },
+  },
+});
+
+export const { clockRead, writeSettled, alertsChecked, undoOffered, undoClosed } =
+  statusSlice.actions;

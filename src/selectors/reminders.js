@@ -1,0 +1,30 @@
+import { wantsAlerts } from '../rules/doseAlerts';
+import { planReminders } from '../rules/reminderPlan';
+import { selectDays } from './doses';
+import { selectMedicines } from './medicines';
+import { selectProfile } from './profile';
+import { selectToday } from './status';
+
+export const selectScheduledAlerts = state => state.reminders.scheduled;
+
+export const selectSnoozes = state => state.reminders.snoozes;
+
+export const selectPermissionAsked = state => state.reminders.permissionAsked;
+
+export const selectAlertStatus = state => state.status.alerts;
+
+export const selectAlertsAreOff = state => ['denied', 'failed'].includes(selectAlertStatus(state));
+
+export const selectWantsAlerts = state =>
+  selectMedicines(state).some(medicine => wantsAlerts(medicine, selectToday(state)));
+
+export const selectZoneChanged = state => state.reminders.zoneChanged && selectWantsAlerts(state);
+
+export const selectReminderPlan = (state, now) =>
+  planReminders({
+    medicines: selectMedicines(state),
+    days: selectDays(state),
+    snoozes: selectSnoozes(state),
+    followUps: selectProfile(state).followUps,
+    now,
+  });
