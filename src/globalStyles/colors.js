@@ -1,0 +1,52 @@
+const shared = {
+  mainFill: '#FF9A62',
+  onMain: '#1F1F1F',
+  sosFill: '#B00020',
+  onSos: '#FFFFFF',
+  /** For lines and drawings. It is too pale for text. */
+  accent: '#E95C30',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  pressed: 'rgba(128, 128, 128, 0.35)',
+};
+
+export const lightColors = {
+  ...shared,
+  page: '#F8FBFE',
+  card: '#FFFFFF',
+  cardHeader: '#ECF3FC',
+  outline: '#6E7072',
+  text: '#333333',
+  soft: '#4A4A4A',
+  primary: '#8A2F0E',
+  success: '#145A11',
+  info: '#174A80',
+  error: '#9E001C',
+  mainEdge: '#8A2F0E',
+  sosEdge: '#B00020',
+  noticeFill: '#FFF1CC',
+  notice: '#5C3D00',
+  barFill: '#333333',
+  onBar: '#FFFFFF',
+  barAction: '#FFBE9C',
+};
+
+export const darkColors = {
+  ...shared,
+  page: '#16181B',
+  card: '#222529',
+  cardHeader: '#333333',
+  outline: '#909192',
+  text: '#F8FBFE',
+  soft: '#C9CCCD',
+  primary: '#FFBE9C',
+  success: '#8FDD8A',
+  info: '#A3D0F7',
+  error: '#FFB8BE',
+  mainEdge: '#FF9A62',
+  sosEdge: '#FFFFFF',
+  noticeFill: '#3D2E00',
+  notice: '#FFE39E',
+  barFill: '#ECF3FC',
+  onBar: '#333333',
+  barAction: '#8A2F0E',
+};

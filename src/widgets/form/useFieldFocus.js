@@ -1,0 +1,38 @@
+import { useMemo, useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useDevice } from '../../context/DeviceContext';
+import { SPACE } from '../../globalStyles';
+
+/** Leads the person through a form: on to the next input, and back to the first error. */
+export const useFieldFocus = (scrollRef, contentRef) => {
+  const { screenReader } = useDevice();
+  const inputs = useRef(new Map());
+  const isAwaitingError = useRef(false);
+
+  return useMemo(
+    () => ({
+      registerInput: (name, input) => {
+        inputs.current.set(name, input);
+      },
+      focusInput: name => {
+        const input = inputs.current.get(name);
+        if (input) input.focus();
+        else Keyboard.dismiss();
+      },
+      awaitError: () => {
+        isAwaitingError.current = true;
+      },
+      /** Fields report from top to bottom, and only the first after a save is shown. */
+      revealError: (field, message) => {
+        if (!isAwaitingError.current) return;
+        isAwaitingError.current = false;
+        screenReader.announce(message);
+        field.measureLayout(contentRef.current, (x, y) =>
+          scrollRef.current?.scrollTo({ y: y - SPACE.large })
+        );
+      },
+    }),
+    [contentRef, screenReader, scrollRef]
+  );
+};

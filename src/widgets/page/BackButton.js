@@ -1,0 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../Button';
+
+export const BackButton = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <Button kind="link" icon="arrow-left" label={t('back')} onPress={navigation.goBack} />;
+};
