@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { AppActions } from '../actions/AppActions';
+import { useDevice } from '../context/DeviceContext';
+
+/** Follows the clock while the app is open, and catches up on each return to it. */
+export const useKeepUpToDate = () => {
+  const dispatch = useDispatch();
+  const { clock, appState } = useDevice();
+
+  useEffect(() => clock.onMinute(() => dispatch(AppActions.tick())), [clock, dispatch]);
+  useEffect(
+    () => appState.on('active', () => dispatch(AppActions.refresh())),
+    [appState, dispatch]
+  );
+};
