@@ -1,0 +1,35 @@
+import { MINUTE, dateOf, datesBetween, instantOf, timestampOf } from '../../src/rules/dates';
+import { planDay } from '../../src/rules/days';
+import { applyMark } from '../../src/rules/marking';
+import { createMedicine } from '../../src/rules/medicines';
+import { STATUS } from '../../src/rules/schedules';
+import { newId } from '../../src/utilities/newId';
+import { draftOf } from '../../test/support/medicines';
+
+/** A medicine as if these form values had been saved at the start of `startDate`. */
+export const medicineSince = (startDate, values) =>
+  createMedicine(draftOf({ startDate, ...values }), {
+    newId,
+    now: instantOf({ date: startDate, time: '00:00' }),
+  });
+
+/** Every dose from `from` until an hour ago: most taken, a few skipped, a few left unmarked. */
+export const livedDoses = (medicines, from, now) =>
+  datesBetween(from, dateOf(now))
+    .flatMap(date => planDay(medicines, date))
+    .map((dose, index) => {
+      if (instantOf(dose) > now - 60 * MINUTE || index % 53 === 52) return dose;
+      const medicine = medicines.find(({ id }) => id === dose.medicineId);
+      return applyMark(medicine, dose, {
+        status: index % 37 === 36 ? STATUS.SKIPPED : STATUS.TAKEN,
+        actedAt: timestampOf(instantOf(dose) + (index % 20) * MINUTE),
+      }).dose;
+    });
+
+export const sampleProfile = now => ({
+  id: newId(),
+  fullName: 'Carmen Ortega Ruiz',
+  birthDate: '1946-03-12',
+  region: 'ES',
+  acceptedDisclaimerAt: timestampOf(now),
+});

@@ -1,0 +1,29 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import { isOn } from '../phoneState';
+
+const indexedDb = createAsyncStorage('records');
+
+let belongsToApp = true;
+
+/** The controls replace the records and reload. Until then the app must not write its own back. */
+export const takeStorageFromApp = () => {
+  belongsToApp = false;
+  return indexedDb;
+};
+
+export const needFreeSpace = () => {
+  if (!isOn('freeSpace')) throw new Error('ENOSPC: no space left on device');
+};
+
+/** The library's own browser build, on a disk that the controls can fill. */
+export const storage = {
+  getItem: key => indexedDb.getItem(key),
+  getAllKeys: () => indexedDb.getAllKeys(),
+  removeMany: keys => indexedDb.removeMany(keys),
+  clear: () => indexedDb.clear(),
+  setMany: async entries => {
+    needFreeSpace();
+    if (belongsToApp) await indexedDb.setMany(entries);
+  },
+};

@@ -1,0 +1,24 @@
+const emptyApp = async (person, look) => {
+  await look('first-welcome', 'Es un organizador');
+  await person.press('Entendido');
+  await person.press('Continuar');
+  await look('first-profile', 'Escriba su nombre.');
+  await person.press('Fecha de nacimiento');
+  await look('sheet-picker', 'Aceptar');
+  await person.press('Aceptar');
+  await person.type('Su nombre', 'Rosa');
+  await person.press('Continuar');
+  await person.press('Chile');
+  await look('first-region', '¿Dónde vive?');
+  await person.press('Empezar');
+
+  await look('empty-today', 'Aún no hay medicinas');
+  await person.press('Medicinas');
+  await look('empty-medicines', 'Aún no hay medicinas');
+  await person.press('Citas');
+  await look('empty-appointments', 'Aún no hay citas');
+  await person.press('Contactos');
+  await look('empty-contacts', 'Aún no hay contactos');
+};
+
+module.exports = { emptyApp };

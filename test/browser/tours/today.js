@@ -1,0 +1,19 @@
+const today = async (person, look) => {
+  await person.loadSamples();
+  await look('today', 'Tomadas todas');
+  await person.press('Anotar una toma');
+  await person.press('Tomada: Levotiroxina');
+  await look('today-marked', 'Deshacer');
+  await person.press('Corregir: Levotiroxina');
+  await look('correction', '¿La tomó?');
+  await person.press('Omitida');
+  await person.press('Volver');
+  await look('sheet-leave', '¿Salir sin guardar?');
+  await person.press('No guardar');
+
+  await person.turnOff('Notifications allowed');
+  await person.turnOff('Disk has free space');
+  await look('today-troubles', 'No se pudo guardar');
+};
+
+module.exports = { today };
