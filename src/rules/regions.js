@@ -6,5 +6,5 @@ export const REGIONS = {
   US: { currency: 'USD', thousands: ',', emergencyNumber: '911' },
   CL: { currency: 'CLP', thousands: '.', emergencyNumber: null },
   PE: { currency: 'PEN', thousands: ',', emergencyNumber: null },
-  INT: { currency: null, thousands: null, emergencyNumber: null },
+  INT: { currency: 'USD', thousands: null, emergencyNumber: null },
 };

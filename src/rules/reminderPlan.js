@@ -32,7 +32,7 @@ export const planReminders = ({ otherAlerts = [], ...regimen }) => {
   };
 };
 
-const toEntry = ({ id, kind, at, records }) => ({ id, kind, at, recordIds: idsOf(records) });
+const toEntry = ({ id, at, records }) => ({ id, at, recordIds: idsOf(records) });
 
 /**
  * What a sync must do, given the entries of the last one and the ids the phone has yet to show.
