@@ -30,5 +30,12 @@ Object.assign(NativeModules, {
   RNCMaterialTimePicker: nativeModule('open'),
   RNCTimePicker: nativeModule('open'),
   RNEventEmitter: nativeModule('addListener'),
+  RNFSManager: nativeModule('exists readDir unlink mkdir readFile writeFile moveFile copyFile', {
+    RNFSDocumentDirectoryPath: '/documents',
+    RNFSCachesDirectoryPath: '/cache',
+  }),
+  RNShare: nativeModule('open'),
+  HtmlToPdf: nativeModule('convert'),
+  ReactNativeKCKeepAwake: nativeModule('activate deactivate'),
   RNPermissions: nativeModule('checkNotifications requestNotifications request openSettings'),
 });

@@ -5,6 +5,8 @@ const SWITCHES = {
   alerts: 'Notifications allowed',
   exactAlarms: 'Exact alarms allowed',
   battery: 'Battery use unrestricted',
+  whatsapp: 'WhatsApp installed',
+  facetime: 'FaceTime installed',
   freeSpace: 'Disk has free space',
 };
 

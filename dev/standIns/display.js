@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { usePhone } from '../phoneState';
+import { logHandOff, usePhone } from '../phoneState';
 
 /** The frame's width, read again when the window changes, and the controls' text size. */
 const useWindow = () => {
@@ -8,4 +8,9 @@ const useWindow = () => {
   return { width: document.getElementById('app').clientWidth, fontScale: usePhone('fontScale') };
 };
 
-export const display = { useWindow };
+const keepAwake = () => {
+  logHandOff('Screen kept awake');
+  return () => logHandOff('Screen may sleep');
+};
+
+export const display = { useWindow, keepAwake };

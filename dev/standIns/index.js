@@ -1,10 +1,14 @@
 import project from '../../package.json';
+import { createFakePdf } from '../../test/fakes/createFakePdf';
 import { appState } from './appState';
 import { backButton } from './backButton';
 import { clock } from './clock';
 import { display } from './display';
+import { files } from './files';
+import { otherApps } from './otherApps';
 import { reminders } from './reminders';
 import { screenReader } from './screenReader';
+import { sharing } from './sharing';
 import { storage } from './storage';
 import { Wheel } from './Wheel';
 
@@ -15,8 +19,12 @@ export const device = {
   backButton,
   clock,
   display,
+  files,
+  otherApps,
+  pdf: createFakePdf(files),
   pickers: { Wheel },
   reminders,
   screenReader,
+  sharing,
   storage,
 };

@@ -1,13 +1,17 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { useWindowDimensions } from 'react-native';
 import { getVersion } from 'react-native-device-info';
 
 import { appState } from './appState';
 import { backButton } from './backButton';
 import { clock } from './clock';
+import { display } from './display';
+import { files } from './files';
+import { otherApps } from './otherApps';
+import { pdf } from './pdf';
 import { pickers } from './pickers';
 import { ReminderScheduler } from './ReminderScheduler';
 import { screenReader } from './screenReader';
+import { sharing } from './sharing';
 
 /** The real phone. Thunks get it in their extra argument, and components from `useDevice`. */
 export const device = {
@@ -15,9 +19,13 @@ export const device = {
   appState,
   backButton,
   clock,
-  display: { useWindow: useWindowDimensions },
+  display,
+  files,
+  otherApps,
+  pdf,
   pickers,
   reminders: ReminderScheduler,
   screenReader,
+  sharing,
   storage: createAsyncStorage('records'),
 };

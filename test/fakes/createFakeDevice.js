@@ -2,14 +2,23 @@ import { Platform } from 'react-native';
 
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeClock } from './createFakeClock';
+import { createFakeFiles } from './createFakeFiles';
+import { createFakeOtherApps } from './createFakeOtherApps';
+import { createFakePdf } from './createFakePdf';
 import { createFakeReminders } from './createFakeReminders';
 import { createFakeStorage } from './createFakeStorage';
 import { createListeners } from './createListeners';
 import { FakeWheel } from './FakeWheel';
 
 /** A whole phone in memory. Unless a test says otherwise, it is a Monday morning in Madrid. */
-export const createFakeDevice = ({ now = '2027-01-11T07:00', width = 390, fontScale = 1 } = {}) => {
+export const createFakeDevice = ({
+  now = '2027-01-11T07:00',
+  width = 390,
+  fontScale = 1,
+  root,
+} = {}) => {
   const clock = createFakeClock(now);
+  const files = createFakeFiles({ root });
   const back = createListeners();
 
   return {
@@ -17,10 +26,14 @@ export const createFakeDevice = ({ now = '2027-01-11T07:00', width = 390, fontSc
     appState: createFakeAppState(),
     backButton: { intercept: back.add, press: back.emit },
     clock,
-    display: { useWindow: () => ({ width, fontScale }) },
+    display: { useWindow: () => ({ width, fontScale }), keepAwake: jest.fn(() => jest.fn()) },
+    files,
+    otherApps: createFakeOtherApps(),
+    pdf: createFakePdf(files),
     pickers: Platform.select({ ios: { Wheel: FakeWheel }, android: { openDialog: jest.fn() } }),
     reminders: createFakeReminders(clock),
     screenReader: { announce: jest.fn(), focus: jest.fn() },
+    sharing: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     storage: createFakeStorage(),
   };
 };
