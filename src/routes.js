@@ -18,5 +18,24 @@ export const ROUTES = {
   HISTORY_DAY: 'historyDay',
   CORRECTION: 'correction',
 
+  CONTACT: 'contact',
+  CONTACT_FORM: 'contactForm',
+  JOBS: 'jobs',
+  JOB: 'job',
+  JOB_FORM: 'jobForm',
+  PRESCRIPTIONS: 'prescriptions',
+  PRESCRIPTION_FORM: 'prescriptionForm',
+
+  MEDICAL_CARD: 'medicalCard',
+  MEDICAL_CARD_SHOWN: 'medicalCardShown',
+  MEDICAL_CARD_FORM: 'medicalCardForm',
+  SOS: 'sos',
+  EMERGENCY_NUMBER_FORM: 'emergencyNumberForm',
+
+  SETTINGS: 'settings',
+  APPEARANCE: 'appearance',
+  ALERT_SETTINGS: 'alertSettings',
+  PROFILE_FORM: 'profileForm',
+  REGION_FORM: 'regionForm',
   ABOUT: 'about',
 };

@@ -17,6 +17,12 @@ export const medicineShape = PropTypes.shape({
   notes: PropTypes.string,
 });
 
+export const contactShape = PropTypes.shape({
+  name: PropTypes.string.isRequired,
+  phoneE164: PropTypes.string,
+  hasWhatsApp: PropTypes.bool.isRequired,
+});
+
 export const daySummaryShape = PropTypes.shape({
   date: PropTypes.string.isRequired,
   status: PropTypes.string.isRequired,

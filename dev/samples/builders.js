@@ -1,7 +1,10 @@
+import { contactToForm, readContactForm } from '../../src/rules/contacts';
 import { MINUTE, dateOf, datesBetween, instantOf, timestampOf } from '../../src/rules/dates';
 import { planDay } from '../../src/rules/days';
+import { jobToForm, readJobForm } from '../../src/rules/jobs';
 import { applyMark } from '../../src/rules/marking';
 import { createMedicine } from '../../src/rules/medicines';
+import { newRequest } from '../../src/rules/prescriptions';
 import { STATUS } from '../../src/rules/schedules';
 import { newId } from '../../src/utilities/newId';
 import { draftOf } from '../../test/support/medicines';
@@ -25,6 +28,25 @@ export const livedDoses = (medicines, from, now) =>
         actedAt: timestampOf(instantOf(dose) + (index % 20) * MINUTE),
       }).dose;
     });
+
+export const contactOf = values => ({
+  ...readContactForm({ ...contactToForm(), ...values }, { region: 'ES' }).value,
+  id: newId(),
+});
+
+export const jobOf = (values, now) => ({
+  ...readJobForm({ ...jobToForm(undefined, 'ES'), ...values }, 'ES').value,
+  id: newId(),
+  createdAt: timestampOf(now),
+});
+
+export const requestOf = (medicine, date, status) => ({
+  ...newRequest(medicine.id, date),
+  id: newId(),
+  status,
+  pharmacy: 'Farmacia de la Plaza',
+  updatedAt: timestampOf(date),
+});
 
 export const sampleProfile = now => ({
   id: newId(),

@@ -11,6 +11,7 @@ import {
   selectScheduledAlerts,
   selectWantsAlerts,
 } from '../selectors/reminders';
+import { Refusal } from '../utilities/Refusal';
 
 const TEST_DELAY = 5000;
 
@@ -83,15 +84,18 @@ const mend =
     return device.reminders.openSettings('alerts');
   };
 
-/** Resolves to whether the test alert is on its way. */
+const isBatteryLimited =
+  () =>
+  (dispatch, getState, { device }) =>
+    device.reminders.isBatteryLimited();
+
 const sendTest =
   () =>
   async (dispatch, getState, { device }) => {
     await dispatch(selectPermissionAsked(getState()) ? sync() : ask());
-    if (selectAlertStatus(getState()) === 'denied') return false;
+    if (selectAlertStatus(getState()) === 'denied') throw new Refusal('alerts_off');
     const at = device.clock.now() + TEST_DELAY;
     await device.reminders.schedule(describeTestAlert(at, selectProfile(getState())));
-    return true;
   };
 
 export const ReminderActions = {
@@ -99,6 +103,7 @@ export const ReminderActions = {
   saveAndSync,
   askIfFirstNeeded,
   mend,
+  isBatteryLimited,
   sendTest,
   dismissZoneChange: zoneChangeRead,
 };

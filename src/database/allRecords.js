@@ -1,8 +1,10 @@
+import { listSlices } from '../reducers';
+import { medicalCardSlice } from '../reducers/MedicalCardReducer';
 import { profileSlice } from '../reducers/ProfileReducer';
 import { regimenSlice } from '../reducers/RegimenReducer';
 import { monthOf } from '../rules/dates';
 import { daysFrom } from '../rules/days';
-import { byId, groupsOf } from '../rules/lists';
+import { byId, groupsOf, idsOf } from '../rules/lists';
 import { recentTakesOf } from '../rules/marking';
 import { FORMAT_KEY, monthKey, sliceKey } from './keys';
 import { FORMAT_VERSION } from './migrations';
@@ -15,9 +17,23 @@ const valuesByGroup = (doses, keyOf, valueOf) =>
   Object.fromEntries(groupsOf(doses, keyOf).map(group => [keyOf(group[0]), valueOf(group)]));
 
 /** Lays plain lists of records out as stored values. The next launch opens today's days. */
-export const toStoredValues = ({ profile, medicines, doses, generatedThrough }) => ({
+export const toStoredValues = ({
+  profile,
+  medicalCard,
+  medicines,
+  doses,
+  generatedThrough,
+  ...lists
+}) => ({
   [FORMAT_KEY]: FORMAT_VERSION,
   ...sliceValue(profileSlice, profile),
+  ...sliceValue(medicalCardSlice, medicalCard),
+  ...Object.fromEntries(
+    listSlices.map(({ name }) => [
+      sliceKey(name),
+      { ids: idsOf(lists[name]), entities: byId(lists[name]) },
+    ])
+  ),
   ...sliceValue(regimenSlice, {
     medicines: byId(medicines),
     generatedThrough,

@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
  * `{ failed }`. `read` is a memoized thunk. A new `revision` reads again, and keeps the old value
  * on screen meanwhile.
  */
-export const useStored = (read, revision) => {
+export const useLoaded = (read, revision) => {
   const dispatch = useDispatch();
   const [result, setResult] = useState({});
 

@@ -1,11 +1,18 @@
+import { dateOf } from '../rules/dates';
 import { wantsAlerts } from '../rules/doseAlerts';
 import { planReminders } from '../rules/reminderPlan';
 import { selectDays } from './doses';
 import { selectMedicines } from './medicines';
 import { selectProfile } from './profile';
-import { selectToday } from './status';
+import { selectNow, selectToday } from './status';
 
 export const selectScheduledAlerts = state => state.reminders.scheduled;
+
+/** The date of the last coming alert that names a dose or an appointment, or null. */
+export const selectAlertsReadyUntil = state => {
+  const last = selectScheduledAlerts(state).findLast(({ recordIds }) => recordIds.length > 0);
+  return last?.at > selectNow(state) ? dateOf(last.at) : null;
+};
 
 export const selectSnoozes = state => state.reminders.snoozes;
 

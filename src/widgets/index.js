@@ -13,6 +13,7 @@ export { IconText } from './IconText';
 export { Lines } from './Lines';
 export { ListRow } from './ListRow';
 export { MessageBar } from './MessageBar';
+export { NotesCard } from './NotesCard';
 export { Notice } from './Notice';
 export { spokenState } from './spokenState';
 export { SteadyHeight } from './SteadyHeight';

@@ -48,6 +48,11 @@ class Person {
     return this.control(label).click();
   }
 
+  async pressEach(first, ...rest) {
+    await this.press(first);
+    if (rest.length > 0) await this.pressEach(...rest);
+  }
+
   type(label, text) {
     return this.app.getByRole('textbox', { name: label, exact: true }).fill(text);
   }

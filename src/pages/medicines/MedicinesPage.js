@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { ROUTES } from '../../routes';
 import { selectMedicines, selectRetiredMedicines } from '../../selectors/medicines';
 import { Button, ListPage } from '../../widgets';
+import { LowStockNotices } from '../prescriptions/LowStockNotices';
 import { MedicineRow } from './MedicineRow';
 
 export const MedicinesPage = () => {
@@ -32,6 +33,8 @@ export const MedicinesPage = () => {
       addLabel={t('add')}
       onAdd={() => navigation.navigate(ROUTES.MEDICINE_FORM)}
       footer={medicines.length + retired.length > 0 && footer}
-    />
+    >
+      <LowStockNotices />
+    </ListPage>
   );
 };

@@ -18,7 +18,7 @@ export const RegionFormPage = formProps => {
       title={t('region')}
       initialValues={{ region }}
       read={readRegionForm}
-      onSave={changes => dispatch(ProfileActions.update(changes))}
+      onSave={chosen => dispatch(ProfileActions.chooseRegion(chosen.region))}
       {...formProps}
     >
       <ChoiceField

@@ -5,6 +5,8 @@ import { formatDay } from '../../localization/dateText';
 import { selectWantsAlerts } from '../../selectors/reminders';
 import { selectToday } from '../../selectors/status';
 import { Page } from '../../widgets';
+import { PendingJobsCard } from '../jobs/PendingJobsCard';
+import { LowStockNotices } from '../prescriptions/LowStockNotices';
 import { AlertTroubleNotice } from './AlertTroubleNotice';
 import { AsNeededCard } from './AsNeededCard';
 import { PlanEndNotices } from './PlanEndNotices';
@@ -25,6 +27,9 @@ export const TodayPage = () => {
         <PlanEndNotices />
         <TodayDoses />
         <AsNeededCard />
+        {/* Below the doses, so that a banner raised by Tomada moves none of them. */}
+        <LowStockNotices />
+        <PendingJobsCard />
       </Page>
       <UndoBar />
     </>

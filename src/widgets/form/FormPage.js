@@ -14,7 +14,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 /**
  * A page of fields with its save button. `read(values)` returns `{ value }`, or `{ errors }` with
  * codes from the `errors` strings. `onSave(value, values)` and `onDelete()` resolve to false to
- * stay on the page. Otherwise `onDone` runs, which by default goes back.
+ * stay on the page. Anything else goes to `onDone`, or without one the page closes.
  */
 export const FormPage = ({
   initialValues,
@@ -37,9 +37,12 @@ export const FormPage = ({
     // A second tap can arrive while the page slides away.
     if (!navigation.isFocused()) return;
     Keyboard.dismiss();
-    if ((await step()) === false) return;
+    const result = await step();
+    if (result === false) return;
     isDone.current = true;
-    if (navigation.isFocused()) (onDone ?? navigation.goBack)();
+    if (!navigation.isFocused()) return;
+    if (onDone) onDone(result);
+    else navigation.goBack();
   };
 
   const formik = useFormik({

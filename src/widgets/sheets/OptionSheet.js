@@ -4,7 +4,7 @@ import { optionsShape } from '../../shapes';
 import { ChoiceGroup } from '../inputs/ChoiceGroup';
 import { Sheet } from './Sheet';
 
-export const OptionSheet = ({ title, options, value, onClose }) => (
+export const OptionSheet = ({ title, options, value = null, onClose }) => (
   <Sheet title={title} onClose={onClose}>
     <ChoiceGroup label={title} options={options} value={value} onChange={onClose} />
   </Sheet>
@@ -13,6 +13,6 @@ export const OptionSheet = ({ title, options, value, onClose }) => (
 OptionSheet.propTypes = {
   title: PropTypes.string.isRequired,
   options: optionsShape.isRequired,
-  value: PropTypes.string.isRequired,
+  value: PropTypes.string,
   onClose: PropTypes.func.isRequired,
 };

@@ -19,6 +19,14 @@ const emptyApp = async (person, look) => {
   await look('empty-appointments', 'Aún no hay citas');
   await person.press('Contactos');
   await look('empty-contacts', 'Aún no hay contactos');
+  await person.pressEach('Más', 'Recetas');
+  await look('empty-prescriptions', 'Aún no hay recetas');
+  await person.pressEach('Volver', 'Tareas del hogar');
+  await look('empty-jobs', 'Aún no hay tareas');
+  await person.pressEach('Volver', 'Ficha médica');
+  await look('empty-card', 'Sin anotar');
+  await person.press('SOS');
+  await look('empty-sos', 'Agregue su número local.');
 };
 
 module.exports = { emptyApp };

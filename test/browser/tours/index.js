@@ -1,6 +1,8 @@
 const { emptyApp } = require('./emptyApp');
+const { household } = require('./household');
 const { medicines } = require('./medicines');
+const { settings } = require('./settings');
 const { today } = require('./today');
 
 /** A tour walks through an area, and calls `look(name, text)` on each page and sheet. */
-module.exports = { emptyApp, today, medicines };
+module.exports = { emptyApp, today, medicines, household, settings };

@@ -1,0 +1,6 @@
+/** Records hold a file's name only, because the app's folder changes with updates and phones. */
+export const foldersOf = ({ documentsPath, cachePath }) => ({
+  attachments: `${documentsPath}/attachments`,
+  /** PDFs and zips on their way to another app. Android shares only from the cache. */
+  shared: `${cachePath}/shared`,
+});

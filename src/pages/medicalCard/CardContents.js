@@ -1,0 +1,33 @@
+import { useSelector } from 'react-redux';
+
+import { describeCard } from '../../documents/medicalCard';
+import { selectCardRecords } from '../../selectors/medicalCard';
+import { Card, CardSection, Summary } from '../../widgets';
+
+const ICONS = {
+  allergies: 'alert-outline',
+  bloodType: 'water',
+  conditions: 'heart-pulse',
+  medicines: 'pill',
+  contacts: 'phone',
+  notes: 'note-text-outline',
+};
+
+export const CardContents = () => {
+  const card = describeCard(useSelector(selectCardRecords));
+
+  return (
+    <>
+      <Summary variant="title" title={card.name} lines={card.lines} />
+      {card.sections.map(({ name, title, entries }) => (
+        <Card key={name} icon={ICONS[name]} title={title}>
+          {entries.map(entry => (
+            <CardSection key={entry.id ?? name}>
+              <Summary variant="title" title={entry.title} lines={entry.lines} />
+            </CardSection>
+          ))}
+        </Card>
+      ))}
+    </>
+  );
+};

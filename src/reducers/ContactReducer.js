@@ -1,0 +1,5 @@
+import { createListSlice } from './createListSlice';
+
+export const contactSlice = createListSlice('contacts');
+
+export const { saved: contactSaved, removed: contactRemoved } = contactSlice.actions;

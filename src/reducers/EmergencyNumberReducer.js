@@ -1,0 +1,5 @@
+import { createListSlice } from './createListSlice';
+
+export const emergencyNumberSlice = createListSlice('emergencyNumbers');
+
+export const { saved: numberSaved, removed: numberRemoved } = emergencyNumberSlice.actions;
