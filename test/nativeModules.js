@@ -34,7 +34,17 @@ Object.assign(NativeModules, {
     RNFSDocumentDirectoryPath: '/documents',
     RNFSCachesDirectoryPath: '/cache',
   }),
-  RNShare: nativeModule('open'),
+  ImagePicker: nativeModule('launchCamera launchImageLibrary'),
+  RNCalendarEvents: nativeModule(
+    'requestPermissions findCalendars findById findEventById saveEvent'
+  ),
+  Transcriber: nativeModule('isAvailable transcribe'),
+  Sound: nativeModule(
+    `setSubscriptionDuration startRecorder stopRecorder addRecordBackListener
+    removeRecordBackListener startPlayer stopPlayer seekToPlayer addPlayBackListener
+    removePlayBackListener addPlaybackEndListener removePlaybackEndListener`
+  ),
+  RNShare: nativeModule('open isBase64File'),
   HtmlToPdf: nativeModule('convert'),
   ReactNativeKCKeepAwake: nativeModule('activate deactivate'),
   RNPermissions: nativeModule('checkNotifications requestNotifications request openSettings'),

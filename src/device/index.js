@@ -3,29 +3,39 @@ import { getVersion } from 'react-native-device-info';
 
 import { appState } from './appState';
 import { backButton } from './backButton';
+import { calendar } from './calendar';
 import { clock } from './clock';
 import { display } from './display';
 import { files } from './files';
 import { otherApps } from './otherApps';
 import { pdf } from './pdf';
+import { photos } from './photos';
 import { pickers } from './pickers';
+import { player } from './player';
+import { recorder } from './recorder';
 import { ReminderScheduler } from './ReminderScheduler';
 import { screenReader } from './screenReader';
 import { sharing } from './sharing';
+import { transcriber } from './transcriber';
 
 /** The real phone. Thunks get it in their extra argument, and components from `useDevice`. */
 export const device = {
   appInfo: { version: getVersion },
   appState,
   backButton,
+  calendar,
   clock,
   display,
   files,
   otherApps,
   pdf,
+  photos,
   pickers,
+  player,
+  recorder,
   reminders: ReminderScheduler,
   screenReader,
   sharing,
   storage: createAsyncStorage('records'),
+  transcriber,
 };

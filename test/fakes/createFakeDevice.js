@@ -1,8 +1,11 @@
 import { Platform } from 'react-native';
 
+import { Refusal } from '../../src/utilities/Refusal';
 import { createFakeAppState } from './createFakeAppState';
+import { createFakeCalendar } from './createFakeCalendar';
 import { createFakeClock } from './createFakeClock';
 import { createFakeFiles } from './createFakeFiles';
+import { createFakeMedia } from './createFakeMedia';
 import { createFakeOtherApps } from './createFakeOtherApps';
 import { createFakePdf } from './createFakePdf';
 import { createFakeReminders } from './createFakeReminders';
@@ -20,11 +23,16 @@ export const createFakeDevice = ({
   const clock = createFakeClock(now);
   const files = createFakeFiles({ root });
   const back = createListeners();
+  const denied = new Set();
+  const needPermission = name => {
+    if (denied.has(name)) throw new Refusal(`${name}_denied`);
+  };
 
   return {
     appInfo: { version: () => '1.0.0' },
     appState: createFakeAppState(),
     backButton: { intercept: back.add, press: back.emit },
+    calendar: createFakeCalendar(needPermission),
     clock,
     display: { useWindow: () => ({ width, fontScale }), keepAwake: jest.fn(() => jest.fn()) },
     files,
@@ -35,5 +43,9 @@ export const createFakeDevice = ({
     screenReader: { announce: jest.fn(), focus: jest.fn() },
     sharing: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     storage: createFakeStorage(),
+    transcriber: { isAvailable: jest.fn(async () => false), transcribe: jest.fn() },
+    ...createFakeMedia(files, needPermission),
+    /** Add 'camera', 'microphone' or 'calendar' to deny that permission. */
+    denied,
   };
 };
