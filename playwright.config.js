@@ -17,7 +17,8 @@ module.exports = defineConfig({
   use: {
     baseURL,
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
+    permissions: ['microphone'],
     locale: 'es-ES',
     timezoneId: 'Europe/Madrid',
     viewport: { width: 1000, height: 876 },

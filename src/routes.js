@@ -38,4 +38,9 @@ export const ROUTES = {
   PROFILE_FORM: 'profileForm',
   REGION_FORM: 'regionForm',
   ABOUT: 'about',
+
+  APPOINTMENT: 'appointment',
+  APPOINTMENT_FORM: 'appointmentForm',
+  QUESTIONS_FORM: 'questionsForm',
+  NOTES_FORM: 'notesForm',
 };

@@ -36,3 +36,30 @@ export const doseShape = PropTypes.shape({
   time: PropTypes.string.isRequired,
   status: PropTypes.string.isRequired,
 });
+
+export const appointmentShape = PropTypes.shape({
+  id: PropTypes.string.isRequired,
+  date: PropTypes.string.isRequired,
+  time: PropTypes.string,
+  placeName: PropTypes.string,
+  address: PropTypes.string,
+  calendarEventId: PropTypes.string,
+});
+
+export const attachmentShape = PropTypes.shape({
+  id: PropTypes.string.isRequired,
+  file: PropTypes.string.isRequired,
+  durationSec: PropTypes.number,
+  transcript: PropTypes.string,
+});
+
+export const detailsShape = PropTypes.shape({
+  notes: PropTypes.string,
+  questions: PropTypes.arrayOf(PropTypes.shape({ text: PropTypes.string })).isRequired,
+  attachments: PropTypes.arrayOf(attachmentShape).isRequired,
+});
+
+export const signalShape = PropTypes.shape({
+  get: PropTypes.func.isRequired,
+  subscribe: PropTypes.func.isRequired,
+});

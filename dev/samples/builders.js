@@ -1,3 +1,5 @@
+import { appointmentToForm, readAppointmentForm } from '../../src/rules/appointmentForm';
+import { NO_DETAILS, filesOf } from '../../src/rules/appointments';
 import { contactToForm, readContactForm } from '../../src/rules/contacts';
 import { MINUTE, dateOf, datesBetween, instantOf, timestampOf } from '../../src/rules/dates';
 import { planDay } from '../../src/rules/days';
@@ -28,6 +30,24 @@ export const livedDoses = (medicines, from, now) =>
         actedAt: timestampOf(instantOf(dose) + (index % 20) * MINUTE),
       }).dose;
     });
+
+/** Splits form values into the list of appointments and their details by id. */
+export const appointmentsOf = forms => {
+  const saved = forms.map(({ asks = [], ...values }) => {
+    const questions = asks.map(text => ({ id: newId(), text, asked: false }));
+    const form = { ...appointmentToForm(null, { ...NO_DETAILS, questions }), ...values };
+    return { ...readAppointmentForm(form).value, id: newId(), calendarEventId: null };
+  });
+  return {
+    appointments: saved.map(({ notes, questions, attachments, ...fields }) => ({
+      ...fields,
+      files: filesOf(attachments),
+    })),
+    details: Object.fromEntries(
+      saved.map(({ id, notes, questions, attachments }) => [id, { notes, questions, attachments }])
+    ),
+  };
+};
 
 export const contactOf = values => ({
   ...readContactForm({ ...contactToForm(), ...values }, { region: 'ES' }).value,

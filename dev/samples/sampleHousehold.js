@@ -1,6 +1,14 @@
 import { toStoredValues } from '../../src/database/allRecords';
 import { addDays, dateOf, timestampOf } from '../../src/rules/dates';
-import { contactOf, jobOf, livedDoses, medicineSince, requestOf, sampleProfile } from './builders';
+import {
+  appointmentsOf,
+  contactOf,
+  jobOf,
+  livedDoses,
+  medicineSince,
+  requestOf,
+  sampleProfile,
+} from './builders';
 
 /** Made-up records for trying the screens. They are no one's regimen. */
 const MEDICINES = [
@@ -24,6 +32,15 @@ const CONTACTS = [
   { name: 'Centro de salud', group: 'medico', phoneText: '555 0123', hasWhatsApp: false },
 ];
 
+const COMING_VISIT = {
+  professional: 'Otorrinolaringología',
+  reason: 'Revisión del oído',
+  time: '10:30',
+  placeName: 'Hospital General',
+  address: 'Calle Mayor 1, Madrid',
+  asks: ['¿Es normal el zumbido por la noche?', '¿Cuándo es la próxima revisión?'],
+};
+
 const CARD = {
   bloodType: 'A+',
   allergies: 'Penicilina',
@@ -43,6 +60,10 @@ export const sampleHousehold = now => {
     doses: livedDoses(medicines, start, now),
     generatedThrough: today,
     medicalCard: { ...CARD, updatedAt: timestampOf(now) },
+    ...appointmentsOf([
+      { ...COMING_VISIT, date: addDays(today, 3) },
+      { professional: 'Cardiología', date: addDays(today, -20), notes: 'Volver en seis meses.' },
+    ]),
     contacts,
     jobs: [
       jobOf({ title: 'Reparar la lavadora', ...repair }, now),

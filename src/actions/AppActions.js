@@ -3,6 +3,7 @@ import { HOUR } from '../rules/dates';
 import { selectScheduledAlerts } from '../selectors/reminders';
 import { selectNow } from '../selectors/status';
 import { DayActions } from './DayActions';
+import { FileActions } from './FileActions';
 import { ReminderActions } from './ReminderActions';
 
 /** For each return to the foreground: the date, the zone and the permissions may have changed. */
@@ -25,6 +26,7 @@ const launch =
     }
     dispatch(refresh());
     dispatch(DayActions.eraseDeletedHistory());
+    dispatch(FileActions.sweep());
   };
 
 /** For each minute on screen. Alerts are planned again hourly, in case the app is never left. */

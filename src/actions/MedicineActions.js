@@ -6,7 +6,10 @@ import { createMedicine, editMedicine, resumeMedicine, retireMedicine } from '..
 import { selectMedicine } from '../selectors/medicines';
 import { newId } from '../utilities/newId';
 import { DayActions } from './DayActions';
+import { FileActions } from './FileActions';
 import { ReminderActions } from './ReminderActions';
+
+const discardPhoto = medicine => FileActions.discardUnused(medicine?.photo ? [medicine.photo] : []);
 
 /** Saves `change(medicine, now)`. Past days are settled first, by the schedule that they had. */
 const update =
@@ -14,9 +17,11 @@ const update =
   async (dispatch, getState, { device }) => {
     await dispatch(DayActions.catchUp());
     const now = device.clock.now();
-    const medicine = change(selectMedicine(getState(), id), now);
+    const before = selectMedicine(getState(), id);
+    const medicine = change(before, now);
     dispatch(medicineSaved({ medicine, today: dateOf(now) }));
     await dispatch(ReminderActions.saveAndSync());
+    if (before?.photo !== medicine.photo) await dispatch(discardPhoto(before));
     await dispatch(ReminderActions.askIfFirstNeeded());
     return medicine;
   };
@@ -34,8 +39,10 @@ const pause = id => update(id, medicine => ({ ...medicine, active: false }));
 const resume = id => update(id, resumeMedicine);
 
 const erase = id => async (dispatch, getState) => {
-  dispatch(medicineErased(selectMedicine(getState(), id)));
+  const medicine = selectMedicine(getState(), id);
+  dispatch(medicineErased(medicine));
   await dispatch(ReminderActions.saveAndSync());
+  await dispatch(discardPhoto(medicine));
   dispatch(DayActions.eraseDeletedHistory());
 };
 

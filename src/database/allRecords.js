@@ -6,7 +6,7 @@ import { monthOf } from '../rules/dates';
 import { daysFrom } from '../rules/days';
 import { byId, groupsOf, idsOf } from '../rules/lists';
 import { recentTakesOf } from '../rules/marking';
-import { FORMAT_KEY, monthKey, sliceKey } from './keys';
+import { FORMAT_KEY, detailsKey, monthKey, sliceKey } from './keys';
 import { FORMAT_VERSION } from './migrations';
 
 const sliceValue = (slice, fields) => ({
@@ -23,6 +23,7 @@ export const toStoredValues = ({
   medicines,
   doses,
   generatedThrough,
+  details,
   ...lists
 }) => ({
   [FORMAT_KEY]: FORMAT_VERSION,
@@ -39,5 +40,6 @@ export const toStoredValues = ({
     generatedThrough,
     recentTakes: valuesByGroup(doses, ({ medicineId }) => medicineId, recentTakesOf),
   }),
+  ...Object.fromEntries(Object.entries(details).map(([id, value]) => [detailsKey(id), value])),
   ...valuesByGroup(doses, ({ date }) => monthKey(monthOf(date)), daysFrom),
 });

@@ -4,3 +4,5 @@ export const foldersOf = ({ documentsPath, cachePath }) => ({
   /** PDFs and zips on their way to another app. Android shares only from the cache. */
   shared: `${cachePath}/shared`,
 });
+
+export const attachmentPath = (files, name) => `${foldersOf(files).attachments}/${name}`;

@@ -6,6 +6,8 @@ export const FORMAT_KEY = 'format';
 
 export const sliceKey = name => `${KEY_PREFIX}${name}`;
 
+export const detailsKey = appointmentId => `appointment:${appointmentId}`;
+
 export const monthKey = month => `${MONTH_PREFIX}${month}`;
 
 export const monthsAmong = keys =>

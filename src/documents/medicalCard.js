@@ -22,15 +22,15 @@ export const describeCard = ({ card, profile, medicines, contacts, today }) => {
     allergies: entriesOf(card.allergies),
     bloodType: entriesOf(card.bloodType && t(`bloodTypes.${card.bloodType}`)),
     conditions: entriesOf(card.conditions),
-    medicines: medicines.map(medicine => ({
-      id: medicine.id,
-      title: formatMedicineName(medicine),
-      lines: describePlan(medicine, today),
-    })),
     contacts: contacts.map(contact => ({
       id: contact.id,
       title: contact.name,
       lines: [shownPhone(contact)],
+    })),
+    medicines: medicines.map(medicine => ({
+      id: medicine.id,
+      title: formatMedicineName(medicine),
+      lines: describePlan(medicine, today),
     })),
     ...(card.notes && { notes: entriesOf(card.notes) }),
   };

@@ -2,10 +2,12 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { stringsOf } from '.';
 import { TEST_ALERT_ID } from '../rules/alerts';
-import { idsOf } from '../rules/lists';
+import { idsOf, unique } from '../rules/lists';
 import { formatAmount } from './amountText';
-import { clockHourOf, formatTime } from './dateText';
+import { describeTime, titleOf } from './appointmentText';
+import { clockHourOf, formatDay, formatTime } from './dateText';
 import { formatMedicineName } from './medicineText';
+import { joinFacts } from './words';
 
 const t = stringsOf('alerts');
 
@@ -38,11 +40,23 @@ const describeFollowUp = (doses, settings) => {
   return { ...text, body: `${t('followUp')}\n${text.body}` };
 };
 
+const describeAppointments = (appointments, { hideNames }) => {
+  const { date } = appointments[0];
+  const lineOf = each =>
+    joinFacts(unique([describeTime(each), ...(hideNames ? [] : [titleOf(each), each.placeName])]));
+  return {
+    title: t('appointmentTitle', { count: appointments.length, day: formatDay(date, date) }),
+    body: appointments.map(lineOf).join('\n'),
+  };
+};
+
 const TEXT_BY_KIND = {
   dose: describeDoses,
   snooze: describeDoses,
   firstFollowUp: describeFollowUp,
   secondFollowUp: describeFollowUp,
+  appointmentEve: describeAppointments,
+  appointmentSoon: describeAppointments,
   endingSoon: () => ({ title: t('endingSoon'), body: t('openToContinue') }),
   ended: () => ({ title: t('ended'), body: t('openToContinue') }),
 };

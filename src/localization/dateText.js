@@ -60,3 +60,8 @@ export const formatDayAndTime = ({ date, time }, today) =>
 export const formatMonth = month => format(month, 'month');
 
 export const formatWeekday = weekday => moment.localeData('es').weekdays()[weekday % 7];
+
+export const formatMonthName = date => format(date, 'monthName');
+
+/** "4:05" */
+export const formatSeconds = seconds => moment.utc(seconds * 1000).format('m:ss');

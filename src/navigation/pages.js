@@ -1,3 +1,7 @@
+import { AppointmentFormPage } from '../pages/appointments/AppointmentFormPage';
+import { AppointmentPage } from '../pages/appointments/AppointmentPage';
+import { NotesFormPage } from '../pages/appointments/NotesFormPage';
+import { QuestionsFormPage } from '../pages/appointments/QuestionsFormPage';
 import { ContactFormPage } from '../pages/contacts/ContactFormPage';
 import { ContactPage } from '../pages/contacts/ContactPage';
 import { CorrectionPage } from '../pages/doses/CorrectionPage';
@@ -61,4 +65,8 @@ export const MAIN_PAGES = {
   [ROUTES.PROFILE_FORM]: ProfileFormPage,
   [ROUTES.REGION_FORM]: RegionFormPage,
   [ROUTES.ABOUT]: AboutPage,
+  [ROUTES.APPOINTMENT]: AppointmentPage,
+  [ROUTES.APPOINTMENT_FORM]: AppointmentFormPage,
+  [ROUTES.QUESTIONS_FORM]: QuestionsFormPage,
+  [ROUTES.NOTES_FORM]: NotesFormPage,
 };

@@ -9,6 +9,8 @@ const initialState = {
   /** 'granted', 'inexact', 'denied' or 'failed'. */
   alerts: 'granted',
   lastMark: null,
+  /** Appointment details are not in the store, so pages read them again when this changes. */
+  detailsRevision: 0,
 };
 
 export const statusSlice = createSlice({
@@ -27,11 +29,14 @@ export const statusSlice = createSlice({
     undoOffered: (state, { payload: mark }) => {
       state.lastMark = mark;
     },
+    detailsChanged: state => {
+      state.detailsRevision += 1;
+    },
     undoClosed: state => {
       state.lastMark = null;
     },
   },
 });
 
-export const { clockRead, writeSettled, alertsChecked, undoOffered, undoClosed } =
+export const { clockRead, writeSettled, alertsChecked, undoOffered, undoClosed, detailsChanged } =
   statusSlice.actions;

@@ -1,3 +1,4 @@
+import { appointmentSlice } from './AppointmentReducer';
 import { contactSlice } from './ContactReducer';
 import { emergencyNumberSlice } from './EmergencyNumberReducer';
 import { jobSlice } from './JobReducer';
@@ -7,7 +8,13 @@ import { profileSlice } from './ProfileReducer';
 import { regimenSlice } from './RegimenReducer';
 import { reminderSlice } from './ReminderReducer';
 
-export const listSlices = [contactSlice, emergencyNumberSlice, jobSlice, prescriptionSlice];
+export const listSlices = [
+  appointmentSlice,
+  contactSlice,
+  emergencyNumberSlice,
+  jobSlice,
+  prescriptionSlice,
+];
 
 /** Each of these is stored as its own value, so a change writes only the slice that it touches. */
 export const storedSlices = [

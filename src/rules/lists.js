@@ -21,3 +21,9 @@ export const objectFrom = (keys, valueOf) =>
 export const byId = records => Object.fromEntries(records.map(record => [record.id, record]));
 
 export const idsOf = records => records.map(({ id }) => id);
+
+export const withChanges = (records, id, changes) =>
+  records.map(record => (record.id === id ? { ...record, ...changes } : record));
+
+export const swapped = (items, first, second) =>
+  Object.assign([...items], { [first]: items[second], [second]: items[first] });

@@ -1,6 +1,8 @@
+import { planAppointmentAlerts } from '../rules/appointments';
 import { dateOf } from '../rules/dates';
 import { wantsAlerts } from '../rules/doseAlerts';
 import { planReminders } from '../rules/reminderPlan';
+import { selectAppointmentsWithAlerts } from './appointments';
 import { selectDays } from './doses';
 import { selectMedicines } from './medicines';
 import { selectProfile } from './profile';
@@ -23,6 +25,7 @@ export const selectAlertStatus = state => state.status.alerts;
 export const selectAlertsAreOff = state => ['denied', 'failed'].includes(selectAlertStatus(state));
 
 export const selectWantsAlerts = state =>
+  selectAppointmentsWithAlerts(state).length > 0 ||
   selectMedicines(state).some(medicine => wantsAlerts(medicine, selectToday(state)));
 
 export const selectZoneChanged = state => state.reminders.zoneChanged && selectWantsAlerts(state);
@@ -33,5 +36,6 @@ export const selectReminderPlan = (state, now) =>
     days: selectDays(state),
     snoozes: selectSnoozes(state),
     followUps: selectProfile(state).followUps,
+    otherAlerts: planAppointmentAlerts(selectAppointmentsWithAlerts(state)),
     now,
   });

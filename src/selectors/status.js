@@ -10,3 +10,5 @@ export const selectToday = createSelector([selectNow], dateOf);
 export const selectWriteFailed = state => state.status.writeFailed;
 
 export const selectLastMark = state => state.status.lastMark;
+
+export const selectDetailsRevision = state => state.status.detailsRevision;

@@ -1,5 +1,7 @@
 const { expect } = require('@playwright/test');
 
+const PHOTO = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
+
 const escape = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
 /** Uses the preview as a person would: by what is written on the screen. */
@@ -66,6 +68,17 @@ class Person {
   async select(label, option) {
     await this.press(label);
     await this.press(option);
+  }
+
+  /** Answers the file chooser that `open` brings up. */
+  async chooseFile(open, file) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), open()]);
+    await chooser.setFiles(file);
+  }
+
+  async addPhoto() {
+    await this.chooseFile(() => this.press('Elegir de mis fotos'), PHOTO);
+    await expect(this.control('Ver')).toBeVisible();
   }
 
   sees(text) {

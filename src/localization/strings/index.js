@@ -1,6 +1,7 @@
 export { default as alerts } from './alerts.json';
 export { default as amounts } from './amounts.json';
 export { default as appointments } from './appointments.json';
+export { default as attachments } from './attachments.json';
 export { default as common } from './common.json';
 export { default as contacts } from './contacts.json';
 export { default as dates } from './dates.json';
@@ -14,6 +15,7 @@ export { default as medicines } from './medicines.json';
 export { default as prescriptions } from './prescriptions.json';
 export { default as problems } from './problems.json';
 export { default as profile } from './profile.json';
+export { default as report } from './report.json';
 export { default as settings } from './settings.json';
 export { default as sos } from './sos.json';
 export { default as today } from './today.json';

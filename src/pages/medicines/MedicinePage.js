@@ -5,6 +5,7 @@ import { describeStop } from '../../localization/medicineText';
 import { selectMedicine } from '../../selectors/medicines';
 import { selectToday } from '../../selectors/status';
 import { Notice, Page } from '../../widgets';
+import { Thumbnail } from '../attachments/Thumbnail';
 import { RecentDosesCard } from '../history/RecentDosesCard';
 import { DeleteMedicineButton } from './DeleteMedicineButton';
 import { PlanCard } from './PlanCard';
@@ -17,6 +18,7 @@ export const MedicinePage = () => {
 
   return (
     <Page title={medicine.name} subtitle={medicine.strength}>
+      {medicine.photo && <Thumbnail file={medicine.photo} name={medicine.name} />}
       {stop && <Notice kind="info" text={stop} />}
       {medicine.deletedAt === null && (
         <>

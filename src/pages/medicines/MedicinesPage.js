@@ -7,6 +7,7 @@ import { selectMedicines, selectRetiredMedicines } from '../../selectors/medicin
 import { Button, ListPage } from '../../widgets';
 import { LowStockNotices } from '../prescriptions/LowStockNotices';
 import { MedicineRow } from './MedicineRow';
+import { ReportButton } from './ReportButton';
 
 export const MedicinesPage = () => {
   const { t } = useTranslation('medicines');
@@ -15,11 +16,14 @@ export const MedicinesPage = () => {
   const retired = useSelector(selectRetiredMedicines);
 
   const footer = (
-    <Button
-      icon="calendar-check"
-      label={t('history:title')}
-      onPress={() => navigation.navigate(ROUTES.HISTORY)}
-    />
+    <>
+      <Button
+        icon="calendar-check"
+        label={t('history:title')}
+        onPress={() => navigation.navigate(ROUTES.HISTORY)}
+      />
+      <ReportButton />
+    </>
   );
 
   return (

@@ -36,7 +36,7 @@ export const PrescriptionFormPage = () => {
       title: t('collected.title'),
       paragraphs: [t('collected.message')],
       answers: [{ kind: 'main', label: t('medicines:stock.adjust') }],
-      closeLabel: t('collected.later'),
+      closeLabel: t('notNow'),
     });
 
   const save = async fields => {

@@ -5,6 +5,7 @@ import { formatDay } from '../../localization/dateText';
 import { selectWantsAlerts } from '../../selectors/reminders';
 import { selectToday } from '../../selectors/status';
 import { Page } from '../../widgets';
+import { NextAppointmentCard } from '../appointments/NextAppointmentCard';
 import { PendingJobsCard } from '../jobs/PendingJobsCard';
 import { LowStockNotices } from '../prescriptions/LowStockNotices';
 import { AlertTroubleNotice } from './AlertTroubleNotice';
@@ -29,6 +30,7 @@ export const TodayPage = () => {
         <AsNeededCard />
         {/* Below the doses, so that a banner raised by Tomada moves none of them. */}
         <LowStockNotices />
+        <NextAppointmentCard />
         <PendingJobsCard />
       </Page>
       <UndoBar />

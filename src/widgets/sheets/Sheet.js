@@ -11,7 +11,7 @@ import { Heading } from '../Heading';
 import { usePageMargins } from '../page/usePageMargins';
 
 /** A panel over the page. Its last button and Android's back close it; a stray tap does not. */
-export const Sheet = ({ title, closeLabel = null, onClose, children }) => {
+export const Sheet = ({ title, closeLabel = null, isFullScreen = false, onClose, children }) => {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const { screenReader, backButton } = useDevice();
@@ -27,7 +27,11 @@ export const Sheet = ({ title, closeLabel = null, onClose, children }) => {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={() => onClose()}
-        style={[localStyles.panel, { backgroundColor: colors.page, borderColor: colors.outline }]}
+        style={[
+          localStyles.panel,
+          isFullScreen && localStyles.fullScreen,
+          { backgroundColor: colors.page, borderColor: colors.outline },
+        ]}
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -53,12 +57,14 @@ const localStyles = StyleSheet.create({
     borderTopRightRadius: 2 * RADIUS,
     overflow: 'hidden',
   },
+  fullScreen: { flexGrow: 1 },
   content: { gap: SPACE.medium, paddingTop: SPACE.large },
 });
 
 Sheet.propTypes = {
   title: PropTypes.string.isRequired,
   closeLabel: PropTypes.string,
+  isFullScreen: PropTypes.bool,
   onClose: PropTypes.func.isRequired,
   children: PropTypes.node.isRequired,
 };

@@ -9,7 +9,7 @@ import { newId } from '../../utilities/newId';
 export const SheetHost = ({ children }) => {
   const [sheets, setSheets] = useState([]);
 
-  const showSheet = useCallback((Component, props) => {
+  const showSheet = useCallback((Component, props, until) => {
     Keyboard.dismiss();
     return new Promise(resolve => {
       const key = newId();
@@ -17,6 +17,7 @@ export const SheetHost = ({ children }) => {
         setSheets(open => open.filter(sheet => sheet.key !== key));
         resolve(answer);
       };
+      until?.then(() => close());
       setSheets(open => [...open, <Component key={key} {...props} onClose={close} />]);
     });
   }, []);

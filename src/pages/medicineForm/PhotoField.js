@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Labelled, useFormField } from '../../widgets';
+import { AddPhotoButtons } from '../attachments/AddPhotoButtons';
+import { Thumbnail } from '../attachments/Thumbnail';
+
+export const PhotoField = () => {
+  const { t } = useTranslation('attachments');
+  const { value: photo, setValue } = useFormField('photo');
+  const label = t('medicinePhoto');
+
+  return (
+    <Labelled label={label}>
+      {photo ? (
+        <>
+          <Thumbnail file={photo} name={label} />
+          <Button
+            kind="link"
+            icon="close"
+            label={t('remove')}
+            about={label}
+            onPress={() => setValue(null)}
+          />
+        </>
+      ) : (
+        <AddPhotoButtons room={1} onAdd={([{ file }]) => setValue(file)} />
+      )}
+    </Labelled>
+  );
+};
