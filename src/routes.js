@@ -43,4 +43,8 @@ export const ROUTES = {
   APPOINTMENT_FORM: 'appointmentForm',
   QUESTIONS_FORM: 'questionsForm',
   NOTES_FORM: 'notesForm',
+
+  EXPORT: 'export',
+  RESTORE_HELP: 'restoreHelp',
+  ERASE: 'erase',
 };

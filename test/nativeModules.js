@@ -30,10 +30,13 @@ Object.assign(NativeModules, {
   RNCMaterialTimePicker: nativeModule('open'),
   RNCTimePicker: nativeModule('open'),
   RNEventEmitter: nativeModule('addListener'),
-  RNFSManager: nativeModule('exists readDir unlink mkdir readFile writeFile moveFile copyFile', {
-    RNFSDocumentDirectoryPath: '/documents',
-    RNFSCachesDirectoryPath: '/cache',
-  }),
+  RNFSManager: nativeModule(
+    'exists read readDir unlink mkdir readFile writeFile moveFile copyFile',
+    {
+      RNFSDocumentDirectoryPath: '/documents',
+      RNFSCachesDirectoryPath: '/cache',
+    }
+  ),
   ImagePicker: nativeModule('launchCamera launchImageLibrary'),
   RNCalendarEvents: nativeModule(
     'requestPermissions findCalendars findById findEventById saveEvent'
@@ -44,6 +47,7 @@ Object.assign(NativeModules, {
     removeRecordBackListener startPlayer stopPlayer seekToPlayer addPlayBackListener
     removePlayBackListener addPlaybackEndListener removePlaybackEndListener`
   ),
+  RNZipArchive: nativeModule('zipFolder listContents unzip'),
   RNShare: nativeModule('open isBase64File'),
   HtmlToPdf: nativeModule('convert'),
   ReactNativeKCKeepAwake: nativeModule('activate deactivate'),

@@ -1,4 +1,3 @@
-import { toStoredValues } from '../../src/database/allRecords';
 import { addDays, dateOf, timestampOf } from '../../src/rules/dates';
 import {
   appointmentsOf,
@@ -54,7 +53,7 @@ export const sampleHousehold = now => {
   const contacts = CONTACTS.map(contactOf);
   const repair = { contactId: contacts[0].id, dueDate: addDays(today, 2), cost: '85,50' };
 
-  return toStoredValues({
+  return {
     profile: sampleProfile(now),
     medicines,
     doses: livedDoses(medicines, start, now),
@@ -76,5 +75,5 @@ export const sampleHousehold = now => {
     emergencyNumbers: [
       { id: 'general', region: 'ES', label: 'Emergencias', number: '112', confirmed: false },
     ],
-  });
+  };
 };

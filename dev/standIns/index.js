@@ -1,4 +1,5 @@
 import project from '../../package.json';
+import { createFakeArchive } from '../../test/fakes/createFakeArchive';
 import { createFakePdf } from '../../test/fakes/createFakePdf';
 import { appState } from './appState';
 import { backButton } from './backButton';
@@ -21,6 +22,7 @@ import { Wheel } from './Wheel';
 export const device = {
   appInfo: { version: () => project.version },
   appState,
+  archive: createFakeArchive(files),
   backButton,
   calendar,
   clock,

@@ -8,6 +8,7 @@ export const sharing = {
     const link = { href: files.uriOf(path), download: name.replace(/\.pdf$/, '.html') };
     Object.assign(document.createElement('a'), link).click();
     logHandOff(`Shared ${name}`);
+    return true;
   },
   shareText: async text => logHandOff(`Shared text:\n${text}`),
 };

@@ -24,6 +24,7 @@ const launch =
     if (selectScheduledAlerts(getState()).length === 0) {
       await device.reminders.cancelAll().catch(() => {});
     }
+    await dispatch(FileActions.clearCache());
     dispatch(refresh());
     dispatch(DayActions.eraseDeletedHistory());
     dispatch(FileActions.sweep());

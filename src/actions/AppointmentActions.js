@@ -1,8 +1,8 @@
-import { detailsKey } from '../database/keys';
+import { readDetails as readStoredDetails, writeDetails } from '../database/details';
 import { describeEvent } from '../localization/appointmentText';
 import { appointmentRemoved, appointmentSaved } from '../reducers/AppointmentReducer';
 import { detailsChanged } from '../reducers/StatusReducer';
-import { NO_DETAILS, applyAttachmentChanges, filesOf } from '../rules/appointments';
+import { applyAttachmentChanges, filesOf } from '../rules/appointments';
 import { selectAppointment } from '../selectors/appointments';
 import { newId } from '../utilities/newId';
 import { FileActions } from './FileActions';
@@ -11,8 +11,8 @@ import { andSave } from './saving';
 
 const readDetails =
   id =>
-  async (dispatch, getState, { database }) =>
-    (id && (await database.read(detailsKey(id)))) ?? NO_DETAILS;
+  (dispatch, getState, { database }) =>
+    readStoredDetails(database, id);
 
 /**
  * Stores the changes that `changesTo(details)` returns, and any `fields` of the appointment itself,
@@ -29,7 +29,7 @@ const update =
       const details = { ...before, ...changesTo(before) };
       const files = filesOf(details.attachments);
       const listChanged = fields || details.attachments !== before.attachments;
-      database.write(detailsKey(id), details);
+      writeDetails(database, id, details);
       if (listChanged) dispatch(appointmentSaved({ ...fields, id, files }));
       await dispatch(andSave(detailsChanged()));
       return filesOf(before.attachments).filter(file => !files.includes(file));
@@ -69,7 +69,7 @@ const remove =
   id =>
   async (dispatch, getState, { database }) => {
     const { files } = selectAppointment(getState(), id);
-    database.write(detailsKey(id), null);
+    writeDetails(database, id, null);
     dispatch(appointmentRemoved(id));
     await dispatch(ReminderActions.saveAndSync());
     await dispatch(FileActions.discardUnused(files));

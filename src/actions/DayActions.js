@@ -2,7 +2,7 @@ import { eraseFromHistory, readMonth, readableMonths, writeMonth } from '../data
 import { dayReopened, daysRolled, historyErased } from '../reducers/RegimenReducer';
 import { clockRead } from '../reducers/StatusReducer';
 import { dateOf, monthOf } from '../rules/dates';
-import { datesToRoll, openDates, rollDays } from '../rules/days';
+import { datesToReopen, datesToRoll, openDates, rollDays } from '../rules/days';
 import { groupsOf, objectFrom, unique } from '../rules/lists';
 import { selectDays, selectRegimen } from '../selectors/doses';
 
@@ -15,6 +15,9 @@ const moveTo =
   async (dispatch, getState, { database }) => {
     const touched = unique(datesToRoll(selectRegimen(getState()), today).map(monthOf));
     const months = await readableMonths(database, touched);
+    const needed = datesToReopen(selectRegimen(getState()), today).map(monthOf);
+    if (!needed.every(month => months[month])) throw new Error('The days to open cannot be read');
+
     const history = Object.assign({}, ...Object.values(months));
     const days = rollDays(selectRegimen(getState()), history, today);
 

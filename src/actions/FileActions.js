@@ -1,6 +1,7 @@
 import { attachmentPath, foldersOf } from '../database/folders';
 import { timestampOf } from '../rules/dates';
 import { selectUsedFiles } from '../selectors/files';
+import { selectIsSetUp } from '../selectors/profile';
 import { newId } from '../utilities/newId';
 import { Refusal } from '../utilities/Refusal';
 import { mapInTurn } from '../utilities/turns';
@@ -54,4 +55,13 @@ const sweep =
     await dispatch(discardUnused(names));
   };
 
-export const FileActions = { keep, discardUnused, sweep };
+/** Shared files stay while another app may be reading them, unless the records have been erased. */
+const clearCache =
+  () =>
+  (dispatch, getState, { device: { files } }) => {
+    const { work, shared } = foldersOf(files);
+    const folders = selectIsSetUp(getState()) ? [work] : [work, shared];
+    return Promise.allSettled(folders.map(folder => files.remove(folder)));
+  };
+
+export const FileActions = { keep, discardUnused, sweep, clearCache };

@@ -18,7 +18,7 @@ const TEST_DELAY = 5000;
 /** The ids are saved before the alerts exist, so a kill leaves none that cannot be cancelled. */
 const schedulePlan =
   () =>
-  async (dispatch, getState, { device: { reminders, clock }, save }) => {
+  async (dispatch, getState, { device: { reminders, clock }, database, save }) => {
     const unshownIds = await reminders.unshownIds();
     const state = getState();
     const plan = selectReminderPlan(state, clock.now());
@@ -30,6 +30,7 @@ const schedulePlan =
     await reminders.cancel(toCancel);
     dispatch(alertsPlanned(entries));
     await save();
+    if (database.isClosed()) return;
     const occurrences = describeAlerts(
       toSchedule,
       selectMedicinesById(state),

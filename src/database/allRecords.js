@@ -1,45 +1,72 @@
 import { listSlices } from '../reducers';
+import { listSelectors } from '../reducers/createListSlice';
 import { medicalCardSlice } from '../reducers/MedicalCardReducer';
 import { profileSlice } from '../reducers/ProfileReducer';
 import { regimenSlice } from '../reducers/RegimenReducer';
 import { monthOf } from '../rules/dates';
 import { daysFrom } from '../rules/days';
-import { byId, groupsOf, idsOf } from '../rules/lists';
+import { byId, groupedBy, idsOf, mapValues, objectFrom } from '../rules/lists';
 import { recentTakesOf } from '../rules/marking';
+import { mapInTurn } from '../utilities/turns';
+import { readDetails } from './details';
+import { readMonth, storedMonths } from './history';
 import { FORMAT_KEY, detailsKey, monthKey, sliceKey } from './keys';
 import { FORMAT_VERSION } from './migrations';
 
-const sliceValue = (slice, fields) => ({
-  [sliceKey(slice.name)]: { ...slice.getInitialState(), ...fields },
-});
+const LIST_NAMES = listSlices.map(({ name }) => name);
 
-const valuesByGroup = (doses, keyOf, valueOf) =>
-  Object.fromEntries(groupsOf(doses, keyOf).map(group => [keyOf(group[0]), valueOf(group)]));
+/** A slice's own fields, without redux-persist's. */
+const fieldsOf = (slice, state) =>
+  objectFrom(Object.keys(slice.getInitialState()), field => state[slice.name][field]);
 
-/** Lays plain lists of records out as stored values. The next launch opens today's days. */
-export const toStoredValues = ({
-  profile,
-  medicalCard,
-  medicines,
-  doses,
-  generatedThrough,
-  details,
-  ...lists
-}) => ({
-  [FORMAT_KEY]: FORMAT_VERSION,
-  ...sliceValue(profileSlice, profile),
-  ...sliceValue(medicalCardSlice, medicalCard),
-  ...Object.fromEntries(
-    listSlices.map(({ name }) => [
-      sliceKey(name),
-      { ids: idsOf(lists[name]), entities: byId(lists[name]) },
-    ])
-  ),
-  ...sliceValue(regimenSlice, {
-    medicines: byId(medicines),
+/** Every record, from the store and from storage, as plain lists. */
+export const readAllRecords = async (state, database) => {
+  const { medicines, days: open, generatedThrough } = state.regimen;
+  const lists = objectFrom(LIST_NAMES, name => listSelectors(name).selectAll(state));
+  const months = await mapInTurn(await storedMonths(database), month => readMonth(database, month));
+  const days = Object.assign({}, ...months, open);
+  const details = await mapInTurn(idsOf(lists.appointments), async id => [
+    id,
+    await readDetails(database, id),
+  ]);
+
+  return {
+    ...lists,
+    profile: fieldsOf(profileSlice, state),
+    medicalCard: fieldsOf(medicalCardSlice, state),
+    medicines: Object.values(medicines),
+    doses: Object.keys(days)
+      .sort()
+      .flatMap(date => days[date])
+      .filter(({ medicineId }) => medicines[medicineId]),
     generatedThrough,
-    recentTakes: valuesByGroup(doses, ({ medicineId }) => medicineId, recentTakesOf),
-  }),
-  ...Object.fromEntries(Object.entries(details).map(([id, value]) => [detailsKey(id), value])),
-  ...valuesByGroup(doses, ({ date }) => monthKey(monthOf(date)), daysFrom),
-});
+    details: Object.fromEntries(details),
+  };
+};
+
+const sliceEntry = (slice, fields) => [
+  sliceKey(slice.name),
+  { ...slice.getInitialState(), ...fields },
+];
+
+const listEntry = (name, list) => [sliceKey(name), { ids: idsOf(list), entities: byId(list) }];
+
+/** The reverse of `readAllRecords`: stored values by key. The next launch opens today's days. */
+export const toStoredValues = records => {
+  const { profile, medicalCard, medicines, doses, generatedThrough, details } = records;
+  const recentTakes = mapValues(
+    groupedBy(doses, ({ medicineId }) => medicineId),
+    recentTakesOf
+  );
+  const months = groupedBy(doses, ({ date }) => monthOf(date));
+
+  return Object.fromEntries([
+    [FORMAT_KEY, FORMAT_VERSION],
+    sliceEntry(profileSlice, profile),
+    sliceEntry(medicalCardSlice, medicalCard),
+    sliceEntry(regimenSlice, { medicines: byId(medicines), generatedThrough, recentTakes }),
+    ...LIST_NAMES.map(name => listEntry(name, records[name])),
+    ...Object.entries(details).map(([id, value]) => [detailsKey(id), value]),
+    ...Object.entries(months).map(([month, ofMonth]) => [monthKey(month), daysFrom(ofMonth)]),
+  ]);
+};

@@ -50,6 +50,7 @@ export const createDatabase = storage => {
 
   return {
     flush,
+    isClosed: () => isClosed,
     onWrite: listener => {
       report = listener;
     },

@@ -1,6 +1,9 @@
+import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 
-/** Files and folders by absolute path. `copy` also reads Android's content:// addresses. */
+import { pathOf } from './fileUrls';
+
+/** Files and folders by absolute path. */
 export const files = {
   documentsPath: RNFS.DocumentDirectoryPath,
   cachePath: RNFS.CachesDirectoryPath,
@@ -10,6 +13,10 @@ export const files = {
   move: (from, to) => RNFS.moveFile(from, to),
   readText: path => RNFS.readFile(path, 'utf8'),
   writeText: (path, text) => RNFS.writeFile(path, text, 'utf8'),
+
+  /** Takes in a file opened from another app. iOS hands over a copy, and Android the original. */
+  receive: (url, to) =>
+    Platform.select({ ios: RNFS.moveFile, android: RNFS.copyFile })(pathOf(url), to),
 
   // The library rejects for a missing path. Here that is an empty folder, or nothing to remove.
   list: async folder => ((await RNFS.exists(folder)) ? RNFS.readdir(folder) : []),

@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { files } from './files';
 
@@ -36,4 +36,23 @@ it('reads back the accents and emoji that it wrote', async () => {
   native.readFile.mockResolvedValueOnce(native.writeFile.mock.lastCall[1]);
 
   expect(await files.readText('/cache/a')).toBe('Peña 💊');
+});
+
+it('moves the copy that iOS made of an opened file, and copies Android’s original', async () => {
+  const { method, url, source } = Platform.select({
+    ios: {
+      method: native.moveFile,
+      url: 'file:///Inbox/mi%20copia.zip',
+      source: '/Inbox/mi copia.zip',
+    },
+    android: {
+      method: native.copyFile,
+      url: 'content://mail/a%3A7',
+      source: 'content://mail/a%3A7',
+    },
+  });
+
+  await files.receive(url, '/cache/copy.zip');
+
+  expect(method).toHaveBeenCalledWith(source, '/cache/copy.zip', {});
 });

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getVersion } from 'react-native-device-info';
 
 import { appState } from './appState';
+import { archive } from './archive';
 import { backButton } from './backButton';
 import { calendar } from './calendar';
 import { clock } from './clock';
@@ -22,6 +23,7 @@ import { transcriber } from './transcriber';
 export const device = {
   appInfo: { version: getVersion },
   appState,
+  archive,
   backButton,
   calendar,
   clock,

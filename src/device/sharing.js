@@ -1,9 +1,7 @@
 import Share from 'react-native-share';
 
-/** Closing the share sheet is not a failure, and no answer proves that anything was sent. */
-const share = async content => {
-  await Share.open({ ...content, failOnCancel: false });
-};
+/** Resolves to whether an app was chosen, which still does not prove that it sent anything. */
+const share = async content => (await Share.open({ ...content, failOnCancel: false })).success;
 
 export const sharing = {
   shareFile: (path, type) => share({ url: `file://${path}`, type }),

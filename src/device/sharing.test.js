@@ -16,5 +16,5 @@ it('shares a file by its URL and type', async () => {
 it('does not fail when the person closes the share sheet', async () => {
   native.open.mockResolvedValueOnce({ success: false, message: 'CANCELED' });
 
-  await expect(sharing.shareText('Hola')).resolves.toBeUndefined();
+  await expect(sharing.shareText('Hola')).resolves.toBe(false);
 });

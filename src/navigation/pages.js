@@ -2,6 +2,9 @@ import { AppointmentFormPage } from '../pages/appointments/AppointmentFormPage';
 import { AppointmentPage } from '../pages/appointments/AppointmentPage';
 import { NotesFormPage } from '../pages/appointments/NotesFormPage';
 import { QuestionsFormPage } from '../pages/appointments/QuestionsFormPage';
+import { ErasePage } from '../pages/backup/ErasePage';
+import { ExportPage } from '../pages/backup/ExportPage';
+import { RestoreHelpPage } from '../pages/backup/RestoreHelpPage';
 import { ContactFormPage } from '../pages/contacts/ContactFormPage';
 import { ContactPage } from '../pages/contacts/ContactPage';
 import { CorrectionPage } from '../pages/doses/CorrectionPage';
@@ -37,6 +40,7 @@ export const FIRST_RUN_PAGES = {
   [ROUTES.WELCOME]: WelcomePage,
   [ROUTES.FIRST_PROFILE]: FirstProfilePage,
   [ROUTES.FIRST_REGION]: FirstRegionPage,
+  [ROUTES.RESTORE_HELP]: RestoreHelpPage,
 };
 
 export const MAIN_PAGES = {
@@ -69,4 +73,7 @@ export const MAIN_PAGES = {
   [ROUTES.APPOINTMENT_FORM]: AppointmentFormPage,
   [ROUTES.QUESTIONS_FORM]: QuestionsFormPage,
   [ROUTES.NOTES_FORM]: NotesFormPage,
+  [ROUTES.EXPORT]: ExportPage,
+  [ROUTES.RESTORE_HELP]: RestoreHelpPage,
+  [ROUTES.ERASE]: ErasePage,
 };

@@ -9,6 +9,7 @@ const initialState = {
   /** 'granted', 'inexact', 'denied' or 'failed'. */
   alerts: 'granted',
   lastMark: null,
+  restored: null,
   /** Appointment details are not in the store, so pages read them again when this changes. */
   detailsRevision: 0,
 };
@@ -29,6 +30,12 @@ export const statusSlice = createSlice({
     undoOffered: (state, { payload: mark }) => {
       state.lastMark = mark;
     },
+    restoreFinished: (state, { payload: outcome }) => {
+      state.restored = outcome;
+    },
+    restoreRead: state => {
+      state.restored = null;
+    },
     detailsChanged: state => {
       state.detailsRevision += 1;
     },
@@ -38,5 +45,13 @@ export const statusSlice = createSlice({
   },
 });
 
-export const { clockRead, writeSettled, alertsChecked, undoOffered, undoClosed, detailsChanged } =
-  statusSlice.actions;
+export const {
+  clockRead,
+  writeSettled,
+  alertsChecked,
+  undoOffered,
+  undoClosed,
+  restoreFinished,
+  restoreRead,
+  detailsChanged,
+} = statusSlice.actions;

@@ -1,5 +1,5 @@
 import { addDays, datesBetween, instantOf } from './dates';
-import { groupsOf, idsOf, objectFrom, sortBy, unique } from './lists';
+import { groupedBy, idsOf, mapValues, objectFrom, sortBy, unique } from './lists';
 import { isAwaited, isMarked } from './marking';
 import { dosesOn, hasEnded, isAsNeeded } from './schedules';
 
@@ -8,8 +8,7 @@ const DAYS_AHEAD = 7;
 
 export const openDates = today => datesBetween(addDays(today, -1), addDays(today, DAYS_AHEAD));
 
-export const daysFrom = doses =>
-  Object.fromEntries(groupsOf(doses, ({ date }) => date).map(ofDay => [ofDay[0].date, ofDay]));
+export const daysFrom = doses => groupedBy(doses, ({ date }) => date);
 
 const inTimeOrder = doses => sortBy(doses, ({ time, id }) => time + id);
 
@@ -19,9 +18,7 @@ export const withDose = (doses, dose) => {
 };
 
 export const withoutMedicines = (days, medicineIds) =>
-  objectFrom(Object.keys(days), date =>
-    days[date].filter(({ medicineId }) => !medicineIds.includes(medicineId))
-  );
+  mapValues(days, doses => doses.filter(({ medicineId }) => !medicineIds.includes(medicineId)));
 
 /** A day's doses by the current schedules. A marked dose is never generated again. */
 export const planDay = (medicines, date, known = []) => {
@@ -33,13 +30,15 @@ export const planDay = (medicines, date, known = []) => {
 
 /** An edit applies from today on. Earlier days stay as they were. */
 export const replanDays = (medicines, days, today) =>
-  objectFrom(Object.keys(days), date =>
-    date < today ? days[date] : planDay(medicines, date, days[date])
-  );
+  mapValues(days, (doses, date) => (date < today ? doses : planDay(medicines, date, doses)));
 
 /** The dates that went by with no doses generated, because the app stayed closed. */
 const missedDates = (generatedThrough, today) =>
   generatedThrough === null ? [] : datesBetween(addDays(generatedThrough, 1), addDays(today, -1));
+
+/** Open dates whose doses, and so whose marks, are in history: after a restore or a clock set back. */
+export const datesToReopen = ({ days, generatedThrough }, today) =>
+  openDates(today).filter(date => !days[date] && date <= generatedThrough);
 
 export const datesToRoll = ({ days, generatedThrough }, today) =>
   unique([...Object.keys(days), ...missedDates(generatedThrough, today), ...openDates(today)]);

@@ -18,6 +18,13 @@ export const groupsOf = (items, keyOf) => {
 export const objectFrom = (keys, valueOf) =>
   Object.fromEntries(keys.map(key => [key, valueOf(key)]));
 
+export const mapValues = (object, change) =>
+  objectFrom(Object.keys(object), key => change(object[key], key));
+
+/** The same groups as `groupsOf`, in an object by their key. */
+export const groupedBy = (items, keyOf) =>
+  Object.fromEntries(groupsOf(items, keyOf).map(group => [keyOf(group[0]), group]));
+
 export const byId = records => Object.fromEntries(records.map(record => [record.id, record]));
 
 export const idsOf = records => records.map(({ id }) => id);

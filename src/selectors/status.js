@@ -12,3 +12,5 @@ export const selectWriteFailed = state => state.status.writeFailed;
 export const selectLastMark = state => state.status.lastMark;
 
 export const selectDetailsRevision = state => state.status.detailsRevision;
+
+export const selectRestored = state => state.status.restored;

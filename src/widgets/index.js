@@ -44,4 +44,5 @@ export { Page } from './page/Page';
 
 export { Sheet } from './sheets/Sheet';
 export { useAsk } from './sheets/useAsk';
+export { useWait } from './sheets/useWait';
 export { usePicker } from './sheets/usePicker';

@@ -65,15 +65,20 @@ class Person {
     await this.press('Aceptar');
   }
 
-  async select(label, option) {
-    await this.press(label);
-    await this.press(option);
-  }
-
   /** Answers the file chooser that `open` brings up. */
   async chooseFile(open, file) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), open()]);
     await chooser.setFiles(file);
+  }
+
+  openWithApp(file) {
+    return this.chooseFile(() => this.useControl('Open a backup with the app'), file);
+  }
+
+  /** Presses a button that shares a file, and resolves to where the file was saved. */
+  async download(label) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.press(label)]);
+    return download.path();
   }
 
   async addPhoto() {

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { Refusal } from '../../src/utilities/Refusal';
 import { createFakeAppState } from './createFakeAppState';
+import { createFakeArchive } from './createFakeArchive';
 import { createFakeCalendar } from './createFakeCalendar';
 import { createFakeClock } from './createFakeClock';
 import { createFakeFiles } from './createFakeFiles';
@@ -31,6 +32,7 @@ export const createFakeDevice = ({
   return {
     appInfo: { version: () => '1.0.0' },
     appState: createFakeAppState(),
+    archive: createFakeArchive(files),
     backButton: { intercept: back.add, press: back.emit },
     calendar: createFakeCalendar(needPermission),
     clock,
@@ -41,7 +43,7 @@ export const createFakeDevice = ({
     pickers: Platform.select({ ios: { Wheel: FakeWheel }, android: { openDialog: jest.fn() } }),
     reminders: createFakeReminders(clock),
     screenReader: { announce: jest.fn(), focus: jest.fn() },
-    sharing: { shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    sharing: { shareFile: jest.fn(async () => true), shareText: jest.fn(async () => true) },
     storage: createFakeStorage(),
     transcriber: { isAvailable: jest.fn(async () => false), transcribe: jest.fn() },
     ...createFakeMedia(files, needPermission),

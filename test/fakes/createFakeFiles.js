@@ -32,6 +32,7 @@ export const createFakeFiles = ({ root = '/phone', onChange = () => {} } = {}) =
     folders.delete(path);
     await Promise.all(paths.map(each => onChange(each, null)));
   };
+  const move = (from, to) => copy(from, to).then(() => remove(from));
   const makeFolder = async path => {
     folders.add(path);
     if (path !== '') await makeFolder(folderOf(path));
@@ -43,7 +44,8 @@ export const createFakeFiles = ({ root = '/phone', onChange = () => {} } = {}) =
     uriOf: path => `file://${path}`,
     makeFolder,
     copy,
-    move: (from, to) => copy(from, to).then(() => remove(from)),
+    move,
+    receive: move,
     readText: async path => strFromU8(read(path)),
     writeText: (path, text) => write(path, strToU8(text)),
     list: async folder => pathsIn(folder).map(path => path.slice(folder.length + 1)),

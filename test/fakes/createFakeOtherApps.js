@@ -1,5 +1,8 @@
+import { createListeners } from './createListeners';
+
 /** `missing` lists the URL schemes that no app answers. `opened` lists the URLs handed off. */
 export const createFakeOtherApps = () => {
+  const openedFiles = createListeners();
   const fake = {
     missing: [],
     opened: [],
@@ -8,6 +11,8 @@ export const createFakeOtherApps = () => {
       fake.opened.push(url);
     },
     openSettings: () => fake.open('app-settings:'),
+    onFileOpened: openedFiles.add,
+    openFile: openedFiles.emit,
   };
   return fake;
 };

@@ -2,6 +2,7 @@ export { default as alerts } from './alerts.json';
 export { default as amounts } from './amounts.json';
 export { default as appointments } from './appointments.json';
 export { default as attachments } from './attachments.json';
+export { default as backup } from './backup.json';
 export { default as common } from './common.json';
 export { default as contacts } from './contacts.json';
 export { default as dates } from './dates.json';

@@ -22,6 +22,12 @@ export const WelcomePage = () => {
       <Drawing name="medicines" />
       <DisclaimerCard />
       <Button kind="main" label={t('understood')} onPress={accept} />
+      <Button
+        kind="link"
+        icon="backup-restore"
+        label={t('backup:help.title')}
+        onPress={() => navigation.navigate(ROUTES.RESTORE_HELP)}
+      />
     </Page>
   );
 };

@@ -7,6 +7,7 @@ import { selectEmergencyNumbers } from '../../selectors/emergencyNumbers';
 import { selectProfile } from '../../selectors/profile';
 import { selectAlertStatus } from '../../selectors/reminders';
 import { Page } from '../../widgets';
+import { useLastExport } from '../backup/useLastExport';
 import { MenuCard } from '../more/MenuCard';
 
 const item = (route, icon, title, detail) => ({ route, icon, title, detail });
@@ -16,6 +17,7 @@ export const SettingsPage = () => {
   const { fullName, region, textScale } = useSelector(selectProfile);
   const alertStatus = useSelector(selectAlertStatus);
   const numbers = useSelector(selectEmergencyNumbers).map(({ number }) => number);
+  const lastExport = useLastExport();
   const textSize = t('appearance.percent', { percent: textScale });
 
   return (
@@ -31,6 +33,13 @@ export const SettingsPage = () => {
           item(ROUTES.PROFILE_FORM, 'account', t('profile:title'), fullName),
           item(ROUTES.REGION_FORM, 'earth', t('profile:region'), t(`profile:regions.${region}`)),
           item(ROUTES.SOS, 'ambulance', t('sos:numbers'), formatList(numbers)),
+        ]}
+      />
+      <MenuCard
+        items={[
+          item(ROUTES.EXPORT, 'export-variant', t('backup:title'), lastExport),
+          item(ROUTES.RESTORE_HELP, 'backup-restore', t('backup:help.title')),
+          item(ROUTES.ERASE, 'delete', t('backup:erase.title')),
         ]}
       />
       <MenuCard items={[item(ROUTES.ABOUT, 'information', t('profile:about'))]} />

@@ -6,6 +6,7 @@ import { selectWantsAlerts } from '../../selectors/reminders';
 import { selectToday } from '../../selectors/status';
 import { Page } from '../../widgets';
 import { NextAppointmentCard } from '../appointments/NextAppointmentCard';
+import { RestoredNotice } from '../backup/RestoredNotice';
 import { PendingJobsCard } from '../jobs/PendingJobsCard';
 import { LowStockNotices } from '../prescriptions/LowStockNotices';
 import { AlertTroubleNotice } from './AlertTroubleNotice';
@@ -23,6 +24,7 @@ export const TodayPage = () => {
   return (
     <>
       <Page isRoot title={t('tabs.today')} subtitle={formatDay(today, today)}>
+        <RestoredNotice />
         {wantsAlerts && <AlertTroubleNotice />}
         <ZoneNotice />
         <PlanEndNotices />

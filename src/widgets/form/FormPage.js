@@ -20,6 +20,7 @@ export const FormPage = ({
   initialValues,
   read,
   saveLabel = null,
+  isDestructive = false,
   onSave,
   onDelete = null,
   onDone = null,
@@ -50,7 +51,7 @@ export const FormPage = ({
     validate: values => read(values).errors,
     onSubmit: values => finishWith(() => onSave(read(values).value, values)),
   });
-  useLeaveGuard(formik.dirty, isDone);
+  useLeaveGuard(formik.dirty && !isDestructive, isDone);
 
   const submit = () => {
     focus.awaitError();
@@ -62,7 +63,11 @@ export const FormPage = ({
       <FormContext value={focus}>
         <Page scrollRef={scrollRef} contentRef={contentRef} {...pageProps}>
           {children}
-          <Button kind="main" label={saveLabel ?? t('save')} onPress={submit} />
+          <Button
+            kind={isDestructive ? 'danger' : 'main'}
+            label={saveLabel ?? t('save')}
+            onPress={submit}
+          />
           {onDelete && (
             <Button
               kind="danger"
@@ -81,6 +86,7 @@ FormPage.propTypes = {
   initialValues: PropTypes.shape({}).isRequired,
   read: PropTypes.func.isRequired,
   saveLabel: PropTypes.string,
+  isDestructive: PropTypes.bool,
   onSave: PropTypes.func.isRequired,
   onDelete: PropTypes.func,
   onDone: PropTypes.func,

@@ -11,14 +11,20 @@ import { Heading } from '../Heading';
 import { usePageMargins } from '../page/usePageMargins';
 
 /** A panel over the page. Its last button and Android's back close it; a stray tap does not. */
-export const Sheet = ({ title, closeLabel = null, isFullScreen = false, onClose, children }) => {
+export const Sheet = ({
+  title,
+  closeLabel = null,
+  isFullScreen = false,
+  onClose = null,
+  children,
+}) => {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const { screenReader, backButton } = useDevice();
   const margins = usePageMargins();
   const titleRef = useRef(null);
 
-  useEffect(() => backButton.intercept(() => onClose()), [backButton, onClose]);
+  useEffect(() => backButton.intercept(() => onClose?.()), [backButton, onClose]);
 
   return (
     <View style={[StyleSheet.absoluteFill, localStyles.scrim, { backgroundColor: colors.scrim }]}>
@@ -26,7 +32,7 @@ export const Sheet = ({ title, closeLabel = null, isFullScreen = false, onClose,
         role="dialog"
         aria-modal
         aria-label={title}
-        onAccessibilityEscape={() => onClose()}
+        onAccessibilityEscape={() => onClose?.()}
         style={[
           localStyles.panel,
           isFullScreen && localStyles.fullScreen,
@@ -41,7 +47,7 @@ export const Sheet = ({ title, closeLabel = null, isFullScreen = false, onClose,
             {title}
           </Heading>
           {children}
-          <Button label={closeLabel ?? t('back')} onPress={() => onClose()} />
+          {onClose && <Button label={closeLabel ?? t('back')} onPress={() => onClose()} />}
         </ScrollView>
       </View>
     </View>
@@ -65,6 +71,6 @@ Sheet.propTypes = {
   title: PropTypes.string.isRequired,
   closeLabel: PropTypes.string,
   isFullScreen: PropTypes.bool,
-  onClose: PropTypes.func.isRequired,
+  onClose: PropTypes.func,
   children: PropTypes.node.isRequired,
 };

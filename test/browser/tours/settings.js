@@ -14,6 +14,20 @@ const medicalCard = async (person, look) => {
   await person.pressEach('Volver', 'Volver', 'Volver');
 };
 
+const backup = async (person, look) => {
+  await person.press('Recuperar una copia');
+  await look('restore-help', 'Paso 3');
+  await person.pressEach('Volver', 'Borrar todo');
+  await look('erase', 'No se puede deshacer');
+  await person.pressEach('Volver', /^Hacer una copia/);
+  await look('export', 'no está cifrada');
+  const zip = await person.download('Exportar mis datos');
+  await person.openWithApp(zip);
+  await look('sheet-restore', '¿Recuperar esta copia?');
+  await person.press('Recuperar');
+  await look('today-restored', 'Copia recuperada.');
+};
+
 const settings = async (person, look) => {
   await person.loadSamples();
   await person.press('Más');
@@ -28,6 +42,8 @@ const settings = async (person, look) => {
   await look('alert-settings', 'ahorro de batería');
   await person.pressEach('Volver', /^Aviso legal/);
   await look('about', 'Sus datos son suyos');
+  await person.press('Volver');
+  await backup(person, look);
 };
 
 module.exports = { settings };
