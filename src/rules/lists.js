@@ -2,7 +2,10 @@ export const unique = items => [...new Set(items)];
 
 /** A sorted copy, by a number or by text that sorts as written, such as a date. */
 export const sortBy = (items, keyOf) =>
-  [...items].sort((a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b)));
+  items
+    .map(item => ({ item, key: keyOf(item) }))
+    .sort((a, b) => (a.key > b.key) - (a.key < b.key))
+    .map(({ item }) => item);
 
 /** Lists of the items that share a key, in the order in which each key first appears. */
 export const groupsOf = (items, keyOf) => {

@@ -2,16 +2,13 @@ import { strFromU8, unzipSync, zipSync } from 'fflate';
 
 import { Refusal } from '../../src/utilities/Refusal';
 
-/** Real zips, on a fake disk. Photos and sound are stored as they are, being compressed already. */
+/** Real zips, on a fake disk. They are not compressed, which on a phone is native code's work. */
 export const createFakeArchive = ({ disk }) => ({
   zip: async (folder, zipPath, onProgress) => {
     const entries = disk
       .pathsIn(folder)
-      .map(path => [
-        path.slice(folder.length + 1),
-        [disk.read(path), { level: path.endsWith('.json') ? 1 : 0 }],
-      ]);
-    await disk.put(zipPath, zipSync(Object.fromEntries(entries)));
+      .map(path => [path.slice(folder.length + 1), disk.read(path)]);
+    await disk.put(zipPath, zipSync(Object.fromEntries(entries), { level: 0 }));
     onProgress(1);
   },
   list: async zipPath => {
