@@ -5,8 +5,9 @@ import { App } from './src/App';
 import { createSession } from './src/createSession';
 import { device } from './src/device';
 
-// The session exists before any screen, because Android runs alert buttons with none mounted.
+// Android starts this file with no screen for an alert's buttons and for a change of time zone.
 const session = createSession(device);
+session.open();
 
 const Root = () => <App session={session} />;
 

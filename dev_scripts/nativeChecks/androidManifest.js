@@ -45,6 +45,10 @@ const checkAndroidManifest = files => {
         application.dataExtractionRules === '@xml/data_extraction_rules',
       'The Android manifest does not turn backups off.',
     ],
+    [
+      Boolean(application.receiver?.some(({ name }) => name === '.TimeZoneReceiver')),
+      'The Android manifest does not listen for a change of time zone.',
+    ],
     ...BACKUP_KINDS.map(kind => [
       excludesAllData(rules[kind]?.[0]),
       `data_extraction_rules.xml does not keep all data out of ${kind}.`,

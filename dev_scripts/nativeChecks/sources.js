@@ -7,6 +7,7 @@ const ANDROID = 'android/app/src/main/java/app/todoamano';
 const JOBS = {
   [`${IOS}/AppDelegate.swift`]: {
     'listen for alerts': 'RNNotifications.startMonitorNotifications()',
+    'start afresh in a new time zone': 'RCTTriggerReloadCommandListeners(',
     'keep the records out of iCloud': 'keepOutOfBackups(.applicationSupportDirectory)',
     'keep the attachments out of iCloud': 'keepOutOfBackups(.documentDirectory)',
   },

@@ -1,5 +1,6 @@
 import { launch } from '../../test/support/launch';
 import { selectAlertStatus } from '../selectors/reminders';
+import { AlertActions } from './AlertActions';
 import { DoseActions } from './DoseActions';
 import { ProfileActions } from './ProfileActions';
 import { ReminderActions } from './ReminderActions';
@@ -136,4 +137,15 @@ describe('alert settings', () => {
 
     expect(reminders.pending.filter(({ silent }) => !silent)).toEqual([]);
   });
+});
+
+it('keeps an alert that arrives by the clock of the zone that was left', async () => {
+  await app.add();
+  setTimeZone('Europe/Athens');
+  await reminders.advanceTo('2027-01-11T09:00');
+
+  await app.dispatch(AlertActions.answer({ action: 'delivered' }));
+
+  expect(reminders.delivered).toHaveLength(1);
+  expect(app.alertTimesOn('2027-01-12')[0]).toBe('08:00');
 });

@@ -27,6 +27,7 @@ export const planReminders = ({ otherAlerts = [], ...regimen }) => {
   const uncovered = ahead.slice(OCCURRENCES);
   const runsOut = covered.length > 0 && (continues || uncovered.length > 0);
   return {
+    now: regimen.now,
     due: all.filter(({ at }) => at <= regimen.now),
     upcoming: runsOut ? [...covered, ...warningsFor(covered, uncovered)] : covered,
   };
@@ -39,17 +40,21 @@ const toEntry = ({ id, at, records }) => ({ id, at, recordIds: idsOf(records) })
  * A due alert is left alone while all that it names is unanswered. Once part of that is answered,
  * it is rewritten if it has not been shown, and cleared if it has.
  */
-export const planSync = ({ due, upcoming }, entries, unshownIds) => {
-  const namedBefore = new Map(entries.map(({ id, recordIds }) => [id, recordIds.join()]));
-  const isSame = ({ id, records }) => namedBefore.get(id) === idsOf(records).join();
-  const untouched = due.filter(isSame);
-  const rewritten = due.filter(alert => !isSame(alert) && unshownIds.includes(alert.id));
+export const planSync = ({ due, upcoming, now }, entries, unshownIds) => {
+  const unanswered = new Set(due.flatMap(({ records }) => idsOf(records)));
+  const untouched = entries
+    .filter(({ id, at }) => at <= now && !idsOf(upcoming).includes(id))
+    .filter(({ recordIds }) => recordIds.length > 0 && recordIds.every(id => unanswered.has(id)));
+  const rewritten = due.filter(
+    ({ id }) => unshownIds.includes(id) && !idsOf(untouched).includes(id)
+  );
 
-  const wanted = [...untouched, ...rewritten, ...upcoming];
+  const toSchedule = [...rewritten, ...upcoming];
+  const wanted = [...untouched, ...toSchedule.map(toEntry)];
   const keptIds = new Set([...idsOf(wanted), TEST_ALERT_ID]);
   return {
     toCancel: unique([...idsOf(entries), ...unshownIds]).filter(id => !keptIds.has(id)),
-    toSchedule: [...rewritten, ...upcoming],
-    entries: wanted.map(toEntry),
+    toSchedule,
+    entries: wanted,
   };
 };

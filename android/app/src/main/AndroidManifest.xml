@@ -80,5 +80,13 @@
         <data android:mimeType="application/octet-stream" />
       </intent-filter>
     </activity>
+
+    <receiver
+      android:name=".TimeZoneReceiver"
+      android:exported="false">
+      <intent-filter>
+        <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+      </intent-filter>
+    </receiver>
   </application>
 </manifest>
