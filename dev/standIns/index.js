@@ -1,4 +1,5 @@
 import project from '../../package.json';
+import { createTapGuard } from '../../src/utilities/createTapGuard';
 import { createFakeArchive } from '../../test/fakes/createFakeArchive';
 import { createFakePdf } from '../../test/fakes/createFakePdf';
 import { appState } from './appState';
@@ -38,5 +39,7 @@ export const device = {
   screenReader,
   sharing,
   storage,
+  // A mouse does not wander between two clicks as a finger does.
+  taps: createTapGuard(1),
   transcriber,
 };

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getVersion } from 'react-native-device-info';
 
+import { createTapGuard } from '../utilities/createTapGuard';
 import { appState } from './appState';
 import { archive } from './archive';
 import { backButton } from './backButton';
@@ -18,6 +19,8 @@ import { ReminderScheduler } from './ReminderScheduler';
 import { screenReader } from './screenReader';
 import { sharing } from './sharing';
 import { transcriber } from './transcriber';
+
+const FINGER_RADIUS = 30;
 
 /** The real phone. Thunks get it in their extra argument, and components from `useDevice`. */
 export const device = {
@@ -39,5 +42,6 @@ export const device = {
   screenReader,
   sharing,
   storage: createAsyncStorage('records'),
+  taps: createTapGuard(FINGER_RADIUS),
   transcriber,
 };

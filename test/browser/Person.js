@@ -46,8 +46,10 @@ class Person {
     return this.app.getByText(text).and(this.page.locator(':not([aria-hidden=true] *)'));
   }
 
-  press(label) {
-    return this.control(label).click();
+  /** Time passes before each tap, or two that happen to share a spot would be one double tap. */
+  async press(label) {
+    await this.page.clock.fastForward(500);
+    await this.control(label).click();
   }
 
   async pressEach(first, ...rest) {

@@ -45,6 +45,7 @@ export const createFakeDevice = ({
     screenReader: { announce: jest.fn(), focus: jest.fn() },
     sharing: { shareFile: jest.fn(async () => true), shareText: jest.fn(async () => true) },
     storage: createFakeStorage(),
+    taps: { isSecondTap: () => false },
     transcriber: { isAvailable: jest.fn(async () => false), transcribe: jest.fn() },
     ...createFakeMedia(files, needPermission),
     /** Add 'camera', 'microphone' or 'calendar' to deny that permission. */

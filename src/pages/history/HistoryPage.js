@@ -23,6 +23,7 @@ export const HistoryPage = () => {
 
   const monthButton = (label, icon, step) => (
     <Button
+      repeats
       icon={icon}
       label={label}
       about={formatMonth(addMonths(month, step))}

@@ -49,11 +49,13 @@ export const AppearancePage = () => {
         <Labelled label={t('textSize')}>
           <ButtonRow>
             <Button
+              repeats
               icon="minus-thick"
               label={t('smaller')}
               onPress={() => changeBy(-TEXT_SCALE.step)}
             />
             <Button
+              repeats
               icon="plus-thick"
               label={t('larger')}
               onPress={() => changeBy(TEXT_SCALE.step)}

@@ -6,5 +6,7 @@ import { Button } from '../Button';
 export const BackButton = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <Button kind="link" icon="arrow-left" label={t('back')} onPress={navigation.goBack} />;
+  return (
+    <Button repeats kind="link" icon="arrow-left" label={t('back')} onPress={navigation.goBack} />
+  );
 };
