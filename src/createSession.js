@@ -1,5 +1,6 @@
 import { AlertActions } from './actions/AlertActions';
 import { AppActions } from './actions/AppActions';
+import { describeLoneAlert } from './localization/alertText';
 import { openStore } from './openStore';
 import { createSignal } from './utilities/createSignal';
 
@@ -32,7 +33,13 @@ export const createSession = device => {
 
   device.reminders.listen(async event => {
     const { store } = await open();
-    await store?.dispatch(AlertActions.answer(event));
+    const isStored = await store?.dispatch(AlertActions.answer(event));
+    // There may be no screen to show the failure on.
+    if (event.action === 'taken' && !isStored) {
+      await device.reminders.schedule(
+        describeLoneAlert('notSaved', { at: device.clock.now() + 2000 })
+      );
+    }
   });
 
   return { device, open, getState: state.get, subscribe: state.subscribe };

@@ -17,14 +17,15 @@ const snooze =
     dispatch(dosesSnoozed({ doseIds, until: now + SNOOZE, staleBefore: now - 2 * DAY }));
   };
 
-/** Handles an alert's button or its delivery, and resolves once the result is stored. */
+/** Handles an alert's button or its delivery, and resolves to whether the result was stored. */
 const answer =
   ({ action, doseIds }) =>
-  async dispatch => {
+  async (dispatch, getState, { save }) => {
     await dispatch(DayActions.catchUp());
     if (action === 'taken') await dispatch(DoseActions.mark(doseIds, STATUS.TAKEN));
     if (action === 'snooze') dispatch(snooze(doseIds));
     await dispatch(AppActions.refresh());
+    return save();
   };
 
 export const AlertActions = { answer };

@@ -53,3 +53,11 @@ it('snoozes once when Posponer arrives twice', async () => {
 
   expect(app.alertTimesOn('2027-01-11')[0]).toBe('08:13');
 });
+
+it('says in an alert when Tomada could not be stored', async () => {
+  jest.spyOn(app.device.storage, 'setMany').mockRejectedValue(new Error('Disk full'));
+
+  await reminders.press(alert, 'taken');
+
+  expect(reminders.pending[0].title).toBe('No se pudo guardar la toma');
+});

@@ -1,4 +1,5 @@
 import { zoneSeen } from '../reducers/ReminderReducer';
+import { personArrived } from '../reducers/StatusReducer';
 import { HOUR } from '../rules/dates';
 import { selectScheduledAlerts } from '../selectors/reminders';
 import { selectNow } from '../selectors/status';
@@ -6,7 +7,7 @@ import { DayActions } from './DayActions';
 import { FileActions } from './FileActions';
 import { ReminderActions } from './ReminderActions';
 
-/** For each return to the foreground: the date, the zone and the permissions may have changed. */
+/** For whenever the date, the zone and the permissions may have changed. */
 const refresh =
   () =>
   async (dispatch, getState, { device }) => {
@@ -14,6 +15,12 @@ const refresh =
     dispatch(zoneSeen(device.clock.zone()));
     await dispatch(ReminderActions.saveAndSync());
   };
+
+const arrive = () => async dispatch => {
+  await Promise.all([dispatch(DayActions.catchUp()), dispatch(ReminderActions.checkPermission())]);
+  dispatch(personArrived());
+  await dispatch(refresh());
+};
 
 /** Resolves once Hoy has its data. The rest goes on behind the first screen. */
 const launch =
@@ -43,4 +50,4 @@ const retrySave =
   (dispatch, getState, { save }) =>
     save();
 
-export const AppActions = { launch, refresh, tick, retrySave };
+export const AppActions = { launch, arrive, refresh, tick, retrySave };

@@ -2,7 +2,7 @@ import { readAllRecords, toStoredValues } from '../database/allRecords';
 import { packBackup } from '../database/backup/packBackup';
 import { unpackBackup } from '../database/backup/unpackBackup';
 import { attachmentPath, emptyFolder, foldersOf } from '../database/folders';
-import { restoreFinished, restoreRead } from '../reducers/StatusReducer';
+import { restoreFinished, restoreRead } from '../reducers/ReminderReducer';
 import { dateOf, timestampOf } from '../rules/dates';
 import { mapInTurn } from '../utilities/turns';
 import { FileActions } from './FileActions';

@@ -1,4 +1,4 @@
-import { describeAlerts, describeTestAlert } from '../localization/alertText';
+import { describeAlerts, describeLoneAlert } from '../localization/alertText';
 import { alertsPlanned, permissionAsked, zoneChangeRead } from '../reducers/ReminderReducer';
 import { alertsChecked } from '../reducers/StatusReducer';
 import { planSync } from '../rules/reminderPlan';
@@ -39,13 +39,25 @@ const schedulePlan =
     await Promise.all(occurrences.map(occurrence => reminders.schedule(occurrence)));
   };
 
+const readPermission =
+  () =>
+  (dispatch, getState, { device }) => {
+    const silent = !selectProfile(getState()).reminderSound;
+    return device.reminders.permissionStatus({ silent }).catch(() => 'failed');
+  };
+
+/** Raises the banner for a lost permission without waiting for a whole sync. */
+const checkPermission = () => async dispatch => {
+  const status = await dispatch(readPermission());
+  if (status !== 'granted') dispatch(alertsChecked(status));
+};
+
 /** Makes the phone's alerts match the records. It never rejects: a failure shows as a banner. */
 const sync =
   () =>
-  (dispatch, getState, { device, inSyncTurn }) =>
+  (dispatch, getState, { inSyncTurn }) =>
     inSyncTurn(async () => {
-      const silent = !selectProfile(getState()).reminderSound;
-      const status = await device.reminders.permissionStatus({ silent }).catch(() => 'failed');
+      const status = await dispatch(readPermission());
       try {
         await dispatch(schedulePlan());
         dispatch(alertsChecked(status));
@@ -96,10 +108,12 @@ const sendTest =
     await dispatch(selectPermissionAsked(getState()) ? sync() : ask());
     if (selectAlertStatus(getState()) === 'denied') throw new Refusal('alerts_off');
     const at = device.clock.now() + TEST_DELAY;
-    await device.reminders.schedule(describeTestAlert(at, selectProfile(getState())));
+    const silent = !selectProfile(getState()).reminderSound;
+    await device.reminders.schedule(describeLoneAlert('test', { at, silent }));
   };
 
 export const ReminderActions = {
+  checkPermission,
   sync,
   saveAndSync,
   askIfFirstNeeded,

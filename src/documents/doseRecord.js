@@ -3,7 +3,7 @@ import { formatMonthName } from '../localization/dateText';
 import { describeCounts } from '../localization/doseText';
 import { formatMedicineName } from '../localization/medicineText';
 import { formatList } from '../localization/words';
-import { dayOfMonth, monthOf } from '../rules/dates';
+import { dateOf, dayOfMonth, monthOf } from '../rules/dates';
 import { countByStatus } from '../rules/history';
 import { groupsOf, unique } from '../rules/lists';
 import { STATUS } from '../rules/schedules';
@@ -11,9 +11,12 @@ import { html } from './html';
 
 const t = stringsOf('report');
 
+/** An as-needed dose can be written down a day late, so it goes by when it was taken. */
+const dateOfDose = ({ asNeeded, actedAt, date }) => (asNeeded ? dateOf(actedAt) : date);
+
 /** "3 y 9 de diciembre; 2 de enero" */
 const describeDates = doses =>
-  groupsOf(unique(doses.map(({ date }) => date)), monthOf)
+  groupsOf(unique(doses.map(dateOfDose)), monthOf)
     .map(dates =>
       t('daysOfMonth', {
         days: formatList(dates.map(dayOfMonth)),

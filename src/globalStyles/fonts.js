@@ -1,5 +1,5 @@
 export const REGULAR_FONT = 'RobotoSlab-Regular';
-export const BOLD_FONT = 'RobotoSlab-Bold';
+const BOLD_FONT = 'RobotoSlab-Bold';
 
 /** Uncapped, the app's scale and the phone's would multiply to seven times. */
 export const TEXT_VARIANTS = {

@@ -10,8 +10,11 @@ export const useKeepUpToDate = () => {
   const { clock, appState } = useDevice();
 
   useEffect(() => clock.onMinute(() => dispatch(AppActions.tick())), [clock, dispatch]);
-  useEffect(
-    () => appState.on('active', () => dispatch(AppActions.refresh())),
-    [appState, dispatch]
-  );
+
+  useEffect(() => {
+    const arrive = () => dispatch(AppActions.arrive());
+    // On Android the store can be hours older than the screen, if an alert started the process.
+    arrive();
+    return appState.on('active', arrive);
+  }, [appState, dispatch]);
 };

@@ -1,19 +1,20 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { stringsOf } from '.';
-import { TEST_ALERT_ID } from '../rules/alerts';
+import { LONE_ALERT_ID } from '../rules/alerts';
+import { weekdayOf } from '../rules/dates';
 import { idsOf, unique } from '../rules/lists';
 import { formatAmount } from './amountText';
 import { describeTime, titleOf } from './appointmentText';
-import { clockHourOf, formatDay, formatTime } from './dateText';
+import { formatDay, formatTime, formatWeekday } from './dateText';
 import { formatMedicineName } from './medicineText';
-import { joinFacts } from './words';
+import { capitalize, joinFacts } from './words';
 
 const t = stringsOf('alerts');
 
 // Sixty alerts repeat the same few titles and lines, so each is worded once.
-const doseTitle = weakMapMemoize(time =>
-  t('doseTitle', { count: clockHourOf(time), time: formatTime(time) })
+const doseTitle = weakMapMemoize((weekday, time) =>
+  capitalize(t('doseTitle', { weekday: formatWeekday(weekday), time: formatTime(time) }))
 );
 const doseLine = weakMapMemoize((name, strength, amount, form) =>
   t('doseLine', {
@@ -22,12 +23,12 @@ const doseLine = weakMapMemoize((name, strength, amount, form) =>
   })
 );
 
-/** An alert can be read hours later, so it names the time, the medicines and the amounts. */
+/** An alert can be read a day later, so it names the day, the time, the medicines and the amounts. */
 const describeDoses = (doses, { medicinesById, hideNames }) => {
   const lineOf = ({ medicineId, strength, amount, form }) =>
     doseLine(medicinesById[medicineId].name, strength, amount, form);
   return {
-    title: doseTitle(doses[0].time),
+    title: doseTitle(weekdayOf(doses[0].date), doses[0].time),
     body: hideNames
       ? t('hiddenDoses', { count: doses.length })
       : doses.map(lineOf).sort().join('\n'),
@@ -71,11 +72,12 @@ export const describeAlerts = (alerts, medicinesById, { hideNames, reminderSound
     ...TEXT_BY_KIND[kind](records, { medicinesById, hideNames }),
   }));
 
-export const describeTestAlert = (at, { reminderSound }) => ({
-  id: TEST_ALERT_ID,
+/** A single alert outside the plan: 'test' or 'notSaved'. */
+export const describeLoneAlert = (name, { at, silent = false }) => ({
+  id: LONE_ALERT_ID,
   at,
-  silent: !reminderSound,
+  silent,
   doseIds: [],
-  title: t('testTitle'),
-  body: t('testBody'),
+  title: t(`${name}.title`),
+  body: t(`${name}.body`),
 });

@@ -18,7 +18,7 @@ const PERIODS = [
 export const periodOf = time => PERIODS.findLast(([, start]) => start <= time)[0];
 
 /** The hour on a twelve-hour clock. As a count, it picks between "la 1" and "las 2". */
-export const clockHourOf = time => Number(time.slice(0, 2)) % 12 || 12;
+const clockHourOf = time => Number(time.slice(0, 2)) % 12 || 12;
 
 const formatClock = time => `${clockHourOf(time)}${time.slice(2)}`;
 

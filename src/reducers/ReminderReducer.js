@@ -1,12 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** What this phone has been asked to do. None of it belongs in a backup. */
+/** What this phone has been asked to do, and has yet to tell. None of it belongs in a backup. */
 const initialState = {
   scheduled: [],
   snoozes: {},
   permissionAsked: false,
   zone: null,
   zoneChanged: false,
+  /** `{ missingCount }` from a restore until its notice is read. */
+  restored: null,
 };
 
 export const reminderSlice = createSlice({
@@ -27,11 +29,24 @@ export const reminderSlice = createSlice({
       if (state.zone !== null && state.zone !== zone) state.zoneChanged = true;
       state.zone = zone;
     },
+    restoreFinished: (state, { payload: outcome }) => {
+      state.restored = outcome;
+    },
+    restoreRead: state => {
+      state.restored = null;
+    },
     zoneChangeRead: state => {
       state.zoneChanged = false;
     },
   },
 });
 
-export const { alertsPlanned, dosesSnoozed, permissionAsked, zoneSeen, zoneChangeRead } =
-  reminderSlice.actions;
+export const {
+  alertsPlanned,
+  dosesSnoozed,
+  permissionAsked,
+  zoneSeen,
+  zoneChangeRead,
+  restoreFinished,
+  restoreRead,
+} = reminderSlice.actions;

@@ -9,7 +9,8 @@ const initialState = {
   /** 'granted', 'inexact', 'denied' or 'failed'. */
   alerts: 'granted',
   lastMark: null,
-  restored: null,
+  /** How many times the person has come to the app. */
+  visit: 0,
   /** Appointment details are not in the store, so pages read them again when this changes. */
   detailsRevision: 0,
 };
@@ -30,11 +31,8 @@ export const statusSlice = createSlice({
     undoOffered: (state, { payload: mark }) => {
       state.lastMark = mark;
     },
-    restoreFinished: (state, { payload: outcome }) => {
-      state.restored = outcome;
-    },
-    restoreRead: state => {
-      state.restored = null;
+    personArrived: state => {
+      state.visit += 1;
     },
     detailsChanged: state => {
       state.detailsRevision += 1;
@@ -51,7 +49,6 @@ export const {
   alertsChecked,
   undoOffered,
   undoClosed,
-  restoreFinished,
-  restoreRead,
+  personArrived,
   detailsChanged,
 } = statusSlice.actions;

@@ -1,6 +1,6 @@
 import { MINUTE } from './dates';
 
-export const TEST_ALERT_ID = 1;
+export const LONE_ALERT_ID = 1;
 
 /** The buttons on an alert about doses. */
 export const ALERT_ACTIONS = ['taken', 'snooze'];

@@ -23,7 +23,7 @@ export const contactToForm = contact => ({
  * An invalid number is kept as typed, with the reason. Until it is retyped it stays invalid, since
  * another region could read the same digits as a stranger's number.
  */
-export const readPhone = (phoneText, { region, contact }) => {
+const readPhone = (phoneText, { region, contact }) => {
   if (contact?.phoneError && phoneText === contact.phoneText) {
     return { phoneText, phoneE164: null, phoneError: contact.phoneError };
   }

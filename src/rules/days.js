@@ -1,5 +1,5 @@
 import { addDays, datesBetween, instantOf } from './dates';
-import { groupedBy, idsOf, mapValues, objectFrom, sortBy, unique } from './lists';
+import { groupedBy, mapValues, objectFrom, sortBy, unique } from './lists';
 import { isAwaited, isMarked } from './marking';
 import { dosesOn, hasEnded, isAsNeeded } from './schedules';
 
@@ -20,12 +20,15 @@ export const withDose = (doses, dose) => {
 export const withoutMedicines = (days, medicineIds) =>
   mapValues(days, doses => doses.filter(({ medicineId }) => !medicineIds.includes(medicineId)));
 
-/** A day's doses by the current schedules. A marked dose is never generated again. */
+/** A day's doses by the current schedules. A marked dose, or its time, is never offered again. */
 export const planDay = (medicines, date, known = []) => {
   const marked = known.filter(isMarked);
-  const markedIds = idsOf(marked);
+  const isTwin = (a, b) => a.id === b.id || (a.medicineId === b.medicineId && a.time === b.time);
   const scheduled = medicines.flatMap(medicine => dosesOn(medicine, date));
-  return inTimeOrder([...marked, ...scheduled.filter(({ id }) => !markedIds.includes(id))]);
+  return inTimeOrder([
+    ...marked,
+    ...scheduled.filter(dose => !marked.some(other => isTwin(dose, other))),
+  ]);
 };
 
 /** An edit applies from today on. Earlier days stay as they were. */

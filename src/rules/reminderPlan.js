@@ -1,4 +1,4 @@
-import { TEST_ALERT_ID, createAlert } from './alerts';
+import { LONE_ALERT_ID, createAlert } from './alerts';
 import { DAY, MINUTE } from './dates';
 import { planDoseAlerts } from './doseAlerts';
 import { idsOf, sortBy, unique } from './lists';
@@ -51,7 +51,7 @@ export const planSync = ({ due, upcoming, now }, entries, unshownIds) => {
 
   const toSchedule = [...rewritten, ...upcoming];
   const wanted = [...untouched, ...toSchedule.map(toEntry)];
-  const keptIds = new Set([...idsOf(wanted), TEST_ALERT_ID]);
+  const keptIds = new Set([...idsOf(wanted), LONE_ALERT_ID]);
   return {
     toCancel: unique([...idsOf(entries), ...unshownIds]).filter(id => !keptIds.has(id)),
     toSchedule,

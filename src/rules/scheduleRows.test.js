@@ -18,3 +18,7 @@ it('moves each row to the time nearest its own', () => {
 it('keeps the nearest row when there are fewer times', () => {
   expect(idsFor(['21:00'])).toEqual(['night']);
 });
+
+it('keeps the order of the day when both times move far', () => {
+  expect(idsFor(['18:00', '23:00'])).toEqual(['morning', 'night']);
+});

@@ -67,7 +67,7 @@ export const isAsNeeded = ({ frequency }) => frequency.kind === 'asNeeded';
  * A dose is named by its schedule row and its date, never by an instant, so travel or an edited
  * time cannot double it. It copies what it shows, so later edits cannot rewrite history.
  */
-export const createDose = (medicine, { rowId, date, time, expected }) => ({
+const createDose = (medicine, { rowId, date, time, expected }) => ({
   id: `${date}/${rowId}`,
   medicineId: medicine.id,
   date,

@@ -4,7 +4,7 @@ import { wantsAlerts } from '../rules/doseAlerts';
 import { planReminders } from '../rules/reminderPlan';
 import { selectAppointmentsWithAlerts } from './appointments';
 import { selectDays } from './doses';
-import { selectMedicines } from './medicines';
+import { selectEndingMedicines, selectMedicines } from './medicines';
 import { selectProfile } from './profile';
 import { selectNow, selectToday } from './status';
 
@@ -39,3 +39,11 @@ export const selectReminderPlan = (state, now) =>
     otherAlerts: planAppointmentAlerts(selectAppointmentsWithAlerts(state)),
     now,
   });
+
+export const selectRestored = state => state.reminders.restored;
+
+export const selectHoyHasNotices = state =>
+  selectRestored(state) !== null ||
+  selectZoneChanged(state) ||
+  selectEndingMedicines(state).length > 0 ||
+  (selectAlertStatus(state) !== 'granted' && selectWantsAlerts(state));

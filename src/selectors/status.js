@@ -13,4 +13,4 @@ export const selectLastMark = state => state.status.lastMark;
 
 export const selectDetailsRevision = state => state.status.detailsRevision;
 
-export const selectRestored = state => state.status.restored;
+export const selectVisit = state => state.status.visit;

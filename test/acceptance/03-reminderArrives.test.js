@@ -12,6 +12,6 @@ it('delivers a Spanish alert with the name of the medicine, with the app closed'
   await reminders.advanceTo('2027-01-11T09:02');
 
   expect(reminders.delivered).toMatchObject([
-    { title: 'Medicinas de las 9:02 de la mañana', body: 'Metformina: 1 pastilla' },
+    { title: 'Lunes, 9:02 de la mañana', body: 'Metformina: 1 pastilla' },
   ]);
 });

@@ -20,7 +20,7 @@ test('a medicine rings, is marked and undone, and survives a reload', async ({ p
   await person.sees('Quedan 10 pastillas');
 
   await page.clock.fastForward('02:00');
-  await expect(person.alert).toContainText('Medicinas de las 9:02 de la mañana');
+  await expect(person.alert).toContainText('Lunes, 9:02 de la mañana');
   await expect(person.alert).toContainText('Metformina: 1 pastilla');
 
   await person.press('Tomada');
@@ -63,4 +63,13 @@ test('marking a dose moves no other dose', async ({ person }) => {
   await person.sees('Quedan 9 pastillas');
 
   expect(await tonight.boundingBox()).toEqual(before);
+});
+
+test('Hoy opens at the doses that are due', async ({ person, page }) => {
+  await person.loadSamples();
+
+  await page.clock.setSystemTime('2027-01-11T20:00+01:00');
+  await page.reload();
+
+  await expect(person.text('Ahora · 8:00 de la noche')).toBeInViewport();
 });

@@ -52,6 +52,12 @@ export const medicineForm = fc
   .tuple(plan, fc.oneof({ arbitrary: withOwnTimes, weight: 5 }, { arbitrary: byHours, weight: 1 }))
   .map(([base, frequency]) => ({ ...base, ...frequency, remainingDoses: '1000' }));
 
+/** Two lists of as many times. */
+export const movedTimes = fc.integer({ min: 1, max: 4 }).chain(count => {
+  const times = fc.subarray(TIMES, { minLength: count, maxLength: count });
+  return fc.tuple(times, times);
+});
+
 const step = (name, fields) => fc.record({ name: fc.constant(name), pick: fc.nat(), ...fields });
 
 /** Something that happens next. `pick` chooses the dose or the medicine that it happens to. */
@@ -61,5 +67,8 @@ export const anyStep = fc.oneof(
   step('correct', { status: fc.constantFrom('tomada', 'omitida', 'pendiente') }),
   step('edit', { values: medicineForm }),
   step('travel', { zone: fc.constantFrom(...ZONES) }),
+  step('snooze'),
+  step('pause'),
+  step('resume'),
   step('relaunch')
 );

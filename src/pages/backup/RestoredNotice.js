@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { BackupActions } from '../../actions/BackupActions';
-import { selectRestored } from '../../selectors/status';
+import { selectRestored } from '../../selectors/reminders';
 import { AppText, Button, Notice, useAnnouncement } from '../../widgets';
 
 export const RestoredNotice = () => {

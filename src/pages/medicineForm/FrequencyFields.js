@@ -12,10 +12,12 @@ import {
   countsFromStart,
 } from '../../rules/medicineForm/frequency';
 import { ChoiceField, PickerField, TextField } from '../../widgets';
+import { useFreshStart } from './useFreshStart';
 
 export const FrequencyFields = () => {
   const { t } = useTranslation('medicineForm');
   const { values } = useFormikContext();
+  const choose = useFreshStart();
   const kind = chosenKind(values);
   const kindOptions = kinds => optionsFrom(kinds, each => t(`kinds.${each}`));
   const hourOptions = optionsFrom(HOUR_INTERVALS, hours =>
@@ -26,11 +28,17 @@ export const FrequencyFields = () => {
     <>
       <ChoiceField
         name="days"
+        onChange={choose}
         label={t('days')}
         options={kindOptions([...COMMON_KINDS, 'other'])}
       />
       {values.days === 'other' && (
-        <ChoiceField name="otherKind" label={t('otherKind')} options={kindOptions(OTHER_KINDS)} />
+        <ChoiceField
+          name="otherKind"
+          onChange={choose}
+          label={t('otherKind')}
+          options={kindOptions(OTHER_KINDS)}
+        />
       )}
       {kind === 'weekdays' && (
         <ChoiceField

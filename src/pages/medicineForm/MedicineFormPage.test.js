@@ -131,6 +131,39 @@ describe('editing', () => {
     expect(control('Tomada: Metformina, 8:00 de la noche')).toBeOnTheScreen();
   });
 
+  it('asks before a night dose is moved to just after midnight', async () => {
+    await showHoy({ now: '2027-01-11T22:00', medicines: [{ times: ['22:00'] }] });
+    await press('Tomada');
+    await openForm();
+    await press('10:00 de la noche');
+    await pick('Otra hora', '00:00');
+
+    await press('Guardar');
+
+    expect(text('La próxima toma se adelanta')).toBeOnTheScreen();
+  });
+
+  it('starts a taper today when a running medicine becomes one', async () => {
+    await showHoy({ now: '2027-03-01T07:00', medicines: [{ startDate: '2027-01-11' }] });
+    await openForm();
+
+    await press('La cantidad cambia');
+    await press('Por etapas');
+
+    expect(control('Primer día: lunes, 1 de marzo de 2027')).toBeOnTheScreen();
+  });
+
+  it('asks before saving a plan that has already ended', async () => {
+    await showHoy({ now: '2027-03-01T07:00', medicines: [{}] });
+    await openForm();
+    await press('Más opciones');
+    await pick('Último día', '2027-02-01');
+
+    await press('Guardar');
+
+    expect(text('Este plan ya terminó')).toBeOnTheScreen();
+  });
+
   it('keeps the stock of a dose that is marked from an alert meanwhile', async () => {
     const { reminders } = await showHoy({ medicines: [{}] });
     await openForm();

@@ -7,8 +7,8 @@ import { formatDayAndTime } from '../../localization/dateText';
 import { describePlan } from '../../localization/medicineText';
 import { capitalize } from '../../localization/words';
 import { nextDoses } from '../../rules/days';
+import { previewMedicine } from '../../rules/medicineChecks';
 import { readPlan } from '../../rules/medicineForm/readMedicineForm';
-import { createMedicine, editMedicine } from '../../rules/medicines';
 import { isAsNeeded } from '../../rules/schedules';
 import { selectDays } from '../../selectors/doses';
 import { selectNow, selectToday } from '../../selectors/status';
@@ -29,14 +29,13 @@ export const ReadBack = ({ medicine: saved = null }) => {
   if (!draft) return null;
   if (isAsNeeded(draft)) return <Notice kind="info" text={t('asNeededNote')} />;
 
-  const medicine = saved
-    ? editMedicine(saved, draft, { newId, now })
-    : createMedicine(draft, { newId, now });
+  const medicine = previewMedicine(saved, draft, { newId, now });
   const doses = nextDoses({ medicine, days, today, now }, DOSES_SHOWN);
 
   return (
     <Card icon="calendar-clock" title={t('nextDoses')}>
       <CardSection>
+        {saved && !saved.active && <AppText tone="info">{t('whilePaused')}</AppText>}
         {doses.length === 0 && <AppText>{t('noNextDoses')}</AppText>}
         {doses.map(dose => (
           <Summary

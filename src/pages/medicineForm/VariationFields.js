@@ -7,10 +7,12 @@ import { VARIATIONS } from '../../rules/medicineForm/variation';
 import { ChoiceField, Fold } from '../../widgets';
 import { KeyedAmountFields } from './KeyedAmountFields';
 import { StepFields } from './StepFields';
+import { useFreshStart } from './useFreshStart';
 
 export const VariationFields = () => {
   const { t } = useTranslation('medicineForm');
   const { values } = useFormikContext();
+  const choose = useFreshStart();
   const { variesBy } = values;
   if (chosenKind(values) === 'asNeeded') return null;
 
@@ -19,6 +21,7 @@ export const VariationFields = () => {
       <Fold label={t('varies')} startsOpen={variesBy !== 'none'}>
         <ChoiceField
           name="variesBy"
+          onChange={choose}
           label={t('variesBy')}
           options={optionsFrom(VARIATIONS, by => t(`variations.${by}`))}
         />

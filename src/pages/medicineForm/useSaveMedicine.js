@@ -1,27 +1,53 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { MedicineActions } from '../../actions/MedicineActions';
-import { formatTime } from '../../localization/dateText';
+import { formatDay, formatDayAndTime, formatTime } from '../../localization/dateText';
 import { describeAmount, describeStatus } from '../../localization/doseText';
 import { formatMedicineName } from '../../localization/medicineText';
-import { selectMarkedToday } from '../../selectors/doses';
+import { wallClockOf } from '../../rules/dates';
+import { advancedDose, previewMedicine } from '../../rules/medicineChecks';
+import { hasEnded } from '../../rules/schedules';
+import { selectDays, selectLastTakenAt, selectMarkedToday } from '../../selectors/doses';
 import { selectNamesake } from '../../selectors/medicines';
+import { selectNow, selectToday } from '../../selectors/status';
+import { newId } from '../../utilities/newId';
 import { useAsk } from '../../widgets';
 
-/** Saves the form after the two questions that guard against a doubled dose. */
+/** Saves the form, after the questions that guard against a doubled dose or silent alerts. */
 export const useSaveMedicine = medicine => {
   const { t } = useTranslation('medicineForm');
   const { dispatch, getState } = useStore();
   const ask = useAsk();
+  const now = useSelector(selectNow);
+  const today = useSelector(selectToday);
+
+  const confirm = (key, values) =>
+    ask({
+      title: t(`${key}.title`, values),
+      paragraphs: [t(`${key}.message`, values)],
+      answers: [{ label: t('saveAnyway') }],
+    });
 
   const confirmName = ({ name }) => {
     const namesake = selectNamesake(getState(), { id: medicine?.id, name });
     if (!namesake || name === medicine?.name) return true;
-    return ask({
-      title: t('namesake.title', { name: formatMedicineName(namesake) }),
-      paragraphs: [t('namesake.message')],
-      answers: [{ label: t('namesake.confirm') }],
+    return confirm('namesake', { name: formatMedicineName(namesake) });
+  };
+
+  const confirmEnd = draft => {
+    if (!hasEnded(draft, today) || draft.endDate === medicine?.endDate) return true;
+    return confirm('alreadyEnded', { date: formatDay(draft.endDate, today) });
+  };
+
+  const confirmAdvance = draft => {
+    const lastTakenAt = selectLastTakenAt(getState(), medicine.id);
+    const after = previewMedicine(medicine, draft, { newId, now });
+    const next = advancedDose({ before: medicine, after, days: selectDays(getState()), now });
+    if (!next || !lastTakenAt) return true;
+    return confirm('advanced', {
+      last: formatDayAndTime(wallClockOf(lastTakenAt), today),
+      next: formatDayAndTime(next, today),
     });
   };
 
@@ -32,25 +58,26 @@ export const useSaveMedicine = medicine => {
       status: describeStatus(dose),
     });
 
-  const chooseStart = ({ times }) => {
+  /** Resolves to 'today' or 'tomorrow', or to null if the person goes back to the form. */
+  const chooseStart = async draft => {
     const marked = selectMarkedToday(getState(), medicine.id);
-    if (marked.length === 0 || times.length <= medicine.times.length) return {};
+    if (marked.length === 0 || draft.times.length <= medicine.times.length) {
+      return (await confirmAdvance(draft)) && 'today';
+    }
     return ask({
       title: t('addedTime.title'),
       paragraphs: [t('addedTime.message'), ...marked.map(describeMarked)],
-      answers: [
-        { label: t('addedTime.today'), value: { fromTomorrow: false } },
-        { label: t('addedTime.tomorrow'), value: { fromTomorrow: true } },
-      ],
+      answers: ['today', 'tomorrow'].map(value => ({ label: t(`addedTime.${value}`), value })),
     });
   };
 
   return async (draft, { recounted }) => {
-    if (!(await confirmName(draft))) return false;
+    if (!(await confirmName(draft)) || !(await confirmEnd(draft))) return false;
     if (!medicine) return dispatch(MedicineActions.add(draft));
 
     const start = await chooseStart(draft);
     if (!start) return false;
-    return dispatch(MedicineActions.edit(medicine.id, draft, { ...start, recounted }));
+    const options = { recounted, fromTomorrow: start === 'tomorrow' };
+    return dispatch(MedicineActions.edit(medicine.id, draft, options));
   };
 };

@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ROUTES } from '../../routes';
-import { selectHoySections } from '../../selectors/doses';
+import { selectDueGroupId, selectHoySections } from '../../selectors/doses';
 import { selectMedicines } from '../../selectors/medicines';
 import { EmptyState, Heading, Notice } from '../../widgets';
 import { DoseGroup } from './DoseGroup';
 
-export const TodayDoses = () => {
+/** `dueRef` is given the group to open at, unless that is the first one anyway. */
+export const TodayDoses = ({ dueRef }) => {
   const { t } = useTranslation('today');
   const navigation = useNavigation();
   const sections = useSelector(selectHoySections);
   const hasMedicines = useSelector(state => selectMedicines(state).length > 0);
+  const dueId = useSelector(selectDueGroupId);
   const isOnlyToday = sections.every(({ name }) => name === 'today');
 
   if (!hasMedicines) {
@@ -32,8 +36,14 @@ export const TodayDoses = () => {
     <Fragment key={name}>
       {!isOnlyToday && <Heading>{t(`sections.${name}`)}</Heading>}
       {groups.map(doses => (
-        <DoseGroup key={doses[0].time} doses={doses} />
+        <View key={doses[0].time} ref={doses[0].id === dueId ? dueRef : null} collapsable={false}>
+          <DoseGroup doses={doses} />
+        </View>
       ))}
     </Fragment>
   ));
+};
+
+TodayDoses.propTypes = {
+  dueRef: PropTypes.shape({}).isRequired,
 };

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -14,21 +15,25 @@ import { AsNeededCard } from './AsNeededCard';
 import { PlanEndNotices } from './PlanEndNotices';
 import { TodayDoses } from './TodayDoses';
 import { UndoBar } from './UndoBar';
+import { useOpenAtDue } from './useOpenAtDue';
 import { ZoneNotice } from './ZoneNotice';
 
 export const TodayPage = () => {
   const { t } = useTranslation();
   const today = useSelector(selectToday);
   const wantsAlerts = useSelector(selectWantsAlerts);
+  const pageRef = useRef(null);
+  const dueRef = useRef(null);
+  useOpenAtDue(pageRef, dueRef);
 
   return (
     <>
-      <Page isRoot title={t('tabs.today')} subtitle={formatDay(today, today)}>
+      <Page ref={pageRef} isRoot title={t('tabs.today')} subtitle={formatDay(today, today)}>
         <RestoredNotice />
         {wantsAlerts && <AlertTroubleNotice />}
         <ZoneNotice />
         <PlanEndNotices />
-        <TodayDoses />
+        <TodayDoses dueRef={dueRef} />
         <AsNeededCard />
         {/* Below the doses, so that a banner raised by Tomada moves none of them. */}
         <LowStockNotices />

@@ -1,3 +1,7 @@
+import { render } from '@testing-library/react-native';
+
+import { launchHousehold } from '../../../test/support/backups';
+import { settle } from '../../../test/support/launch';
 import {
   control,
   happen,
@@ -9,6 +13,8 @@ import {
   text,
   wait,
 } from '../../../test/support/screens';
+import { App } from '../../App';
+import { createSession } from '../../createSession';
 
 const showHoyAt = async (time, ...medicines) => {
   const device = await showHoy({ medicines });
@@ -68,6 +74,18 @@ it('offers a dose from before the medicine was added, without calling it unmarke
 
   expect(control('Tomada')).toBeOnTheScreen();
   expect(queryText(/Sin marcar/)).toBeNull();
+});
+
+it('opens on today when the store is older than the screen', async () => {
+  const session = createSession((await launchHousehold()).device);
+  await session.open();
+  await settle();
+  await session.device.clock.set('2027-01-12T07:45');
+
+  render(<App session={session} />);
+  await happen();
+
+  expect(text('martes, 12 de enero')).toBeOnTheScreen();
 });
 
 it('rolls over to the new day while open', async () => {

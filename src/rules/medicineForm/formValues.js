@@ -1,7 +1,7 @@
 import { countToText } from '../amounts';
-import { COMMON_KINDS } from './frequency';
+import { COMMON_KINDS, chosenKind, countsFromStart } from './frequency';
 import { picksEndDate } from './readMedicineForm';
-import { STEP_COUNT, amountField, stepField } from './variation';
+import { STEP_COUNT, amountField, chosenVariation, stepField } from './variation';
 
 /** Amount, days and times start empty: a prefilled value would be a suggested dose. */
 export const emptyMedicineForm = today => ({
@@ -71,4 +71,21 @@ export const medicineToForm = medicine => {
     photo: medicine.photo,
   };
   return { ...values, endDate: picksEndDate(values) ? medicine.endDate : null };
+};
+
+/** Which choices make the plan count its days from the first one, as text to compare. */
+const countedBy = values =>
+  [countsFromStart(values) && chosenKind(values), chosenVariation(values) === 'step' && 'step']
+    .filter(Boolean)
+    .join();
+
+/**
+ * When a running medicine becomes a taper, a cycle or a course, that starts today. Counted from the
+ * medicine's old first day, it could be half over, or finished, as soon as it was saved.
+ */
+export const startDateAfterChoice = (values, opened, today) => {
+  if (opened.startDate >= today) return values.startDate;
+  const isNewCount = ![countedBy(opened), ''].includes(countedBy(values));
+  if (isNewCount) return values.startDate === opened.startDate ? today : values.startDate;
+  return values.startDate === today ? opened.startDate : values.startDate;
 };

@@ -2,7 +2,7 @@ import { readFields, required } from '../fields';
 import { FREQUENCY_KINDS, timesEvery } from '../schedules';
 import { parseDays, parseMonthDays } from './dayCounts';
 
-export const TIMES_LIMIT = 8;
+const TIMES_LIMIT = 8;
 
 export const HOUR_INTERVALS = [4, 6, 8, 12];
 

@@ -5,12 +5,21 @@ import { ChoiceGroup } from '../inputs/ChoiceGroup';
 import { Field } from './Field';
 import { useFormField } from './useFormField';
 
-export const ChoiceField = ({ name, label, hint = null, options, children = null }) => {
+/** `onChange(name, choice)` is for a choice that sets other fields as well as its own. */
+export const ChoiceField = ({
+  name,
+  label,
+  hint = null,
+  options,
+  onChange = null,
+  children = null,
+}) => {
   const { value, setValue } = useFormField(name);
+  const choose = choice => (onChange ? onChange(name, choice) : setValue(choice));
 
   return (
     <Field name={name} label={label} hint={hint}>
-      <ChoiceGroup label={label} options={options} value={value} onChange={setValue} />
+      <ChoiceGroup label={label} options={options} value={value} onChange={choose} />
       {children}
     </Field>
   );
@@ -21,5 +30,6 @@ ChoiceField.propTypes = {
   label: PropTypes.string.isRequired,
   hint: PropTypes.string,
   options: optionsShape.isRequired,
+  onChange: PropTypes.func,
   children: PropTypes.node,
 };

@@ -29,9 +29,8 @@ export const FormPage = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const scrollRef = useRef(null);
-  const contentRef = useRef(null);
-  const focus = useFieldFocus(scrollRef, contentRef);
+  const pageRef = useRef(null);
+  const focus = useFieldFocus(pageRef);
   const isDone = useRef(false);
 
   const finishWith = async step => {
@@ -61,7 +60,7 @@ export const FormPage = ({
   return (
     <FormikProvider value={formik}>
       <FormContext value={focus}>
-        <Page scrollRef={scrollRef} contentRef={contentRef} {...pageProps}>
+        <Page ref={pageRef} {...pageProps}>
           {children}
           <Button
             kind={isDestructive ? 'danger' : 'main'}

@@ -2,10 +2,9 @@ import { useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
-import { SPACE } from '../../globalStyles';
 
 /** Leads the person through a form: on to the next input, and back to the first error. */
-export const useFieldFocus = (scrollRef, contentRef) => {
+export const useFieldFocus = pageRef => {
   const { screenReader } = useDevice();
   const inputs = useRef(new Map());
   const isAwaitingError = useRef(false);
@@ -28,11 +27,9 @@ export const useFieldFocus = (scrollRef, contentRef) => {
         if (!isAwaitingError.current) return;
         isAwaitingError.current = false;
         screenReader.announce(message);
-        field.measureLayout(contentRef.current, (x, y) =>
-          scrollRef.current?.scrollTo({ y: y - SPACE.large })
-        );
+        pageRef.current.scrollTo(field);
       },
     }),
-    [contentRef, screenReader, scrollRef]
+    [pageRef, screenReader]
   );
 };
