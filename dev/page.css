@@ -33,6 +33,11 @@ body {
   height: 100%;
 }
 
+/* On a phone, a text box of several lines grows with its text. */
+#app textarea {
+  field-sizing: content;
+}
+
 #alert {
   position: absolute;
   inset: 8px 8px auto;

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -7,29 +7,32 @@ import { Provider } from 'react-redux';
 import './localization';
 import { DeviceContext } from './context/DeviceContext';
 import { OpenApp } from './OpenApp';
-import { RecordsErrorPage } from './pages/records/RecordsErrorPage';
+import { RestoreOffer } from './pages/backup/RestoreOffer';
 import { AppFrame, AppearanceProvider } from './widgets';
 
 export const App = ({ session }) => {
-  const { store, error } = useSyncExternalStore(session.subscribe, session.getState);
+  const { store, error, rescueStore } = useSyncExternalStore(session.subscribe, session.getState);
+  // Kept here, because a file can arrive before the store and must not be offered again after it.
+  const [openedUrl, setOpenedUrl] = useState(null);
 
   useEffect(() => {
     session.open();
+    return session.device.otherApps.onFileOpened(setOpenedUrl);
   }, [session]);
 
   return (
     <DeviceContext value={session.device}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          {store ? (
-            <Provider store={store}>
-              <OpenApp />
+          {store || error ? (
+            <Provider store={store ?? rescueStore}>
+              <OpenApp error={error} onRetry={session.open}>
+                <RestoreOffer url={openedUrl} onTaken={() => setOpenedUrl(null)} />
+              </OpenApp>
             </Provider>
           ) : (
             <AppearanceProvider>
-              <AppFrame>
-                {error && <RecordsErrorPage error={error} onRetry={session.open} />}
-              </AppFrame>
+              <AppFrame />
             </AppearanceProvider>
           )}
         </SafeAreaProvider>
@@ -40,7 +43,7 @@ export const App = ({ session }) => {
 
 App.propTypes = {
   session: PropTypes.shape({
-    device: PropTypes.shape({}).isRequired,
+    device: PropTypes.shape({ otherApps: PropTypes.objectOf(PropTypes.func) }).isRequired,
     open: PropTypes.func.isRequired,
     getState: PropTypes.func.isRequired,
     subscribe: PropTypes.func.isRequired,

@@ -1,12 +1,12 @@
 import { AlertActions } from './actions/AlertActions';
 import { AppActions } from './actions/AppActions';
 import { describeLoneAlert } from './localization/alertText';
-import { openStore } from './openStore';
+import { createRescueStore, openStore } from './openStore';
 import { createSignal } from './utilities/createSignal';
 
 /**
  * Owns the process's one store, for the screens and for alert buttons pressed with the app closed.
- * Its state is `{}` while the records open, then `{ store }` or `{ error }`.
+ * Its state is `{}` while the records open, then `{ store }` or `{ error, rescueStore }`.
  */
 export const createSession = device => {
   const state = createSignal({});
@@ -19,7 +19,7 @@ export const createSession = device => {
       await store.dispatch(AppActions.launch());
       state.set({ store });
     } catch (error) {
-      state.set({ error });
+      state.set({ error, rescueStore: createRescueStore({ device, reopen }) });
     }
     return state.get();
   };

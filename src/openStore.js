@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
+import { createDatabase } from './database/createDatabase';
 import { openRecords } from './database/openRecords';
 import { persistConfig } from './database/persistConfig';
 import { storedSlices } from './reducers';
@@ -9,6 +10,21 @@ import { createSharedTurns, createTurns } from './utilities/turns';
 
 const bySliceName = valueOf =>
   Object.fromEntries(storedSlices.map(slice => [slice.name, valueOf(slice)]));
+
+const createStore = (reducers, services) => {
+  const extraArgument = {
+    ...services,
+    /** For work that reads a stored value and writes it back. */
+    inStorageTurn: createTurns(),
+    inSyncTurn: createSharedTurns(),
+  };
+  return configureStore({
+    reducer: { ...reducers, status: statusSlice.reducer },
+    // redux-persist's actions carry functions, and Immer already freezes the state.
+    middleware: getDefault =>
+      getDefault({ thunk: { extraArgument }, serializableCheck: false, immutableCheck: false }),
+  });
+};
 
 /** Opens the records and builds the store on them. It rejects if they cannot be read. */
 export const openStore = async ({ device, reopen }) => {
@@ -21,29 +37,23 @@ export const openStore = async ({ device, reopen }) => {
     );
 
   let persistor;
-  const extraArgument = {
-    device,
-    database,
-    reopen,
-    /** Sends every changed slice out in one transaction. Resolves to whether it was stored. */
-    save: () => {
-      persistor.flush();
-      return database.flush();
-    },
-    /** For work that reads a stored value and writes it back. */
-    inStorageTurn: createTurns(),
-    inSyncTurn: createSharedTurns(),
+  /** Sends every changed slice out in one transaction. Resolves to whether it was stored. */
+  const save = () => {
+    persistor.flush();
+    return database.flush();
   };
 
-  const store = configureStore({
-    reducer: { ...bySliceName(persisted), status: statusSlice.reducer },
-    // redux-persist's actions carry functions, and Immer already freezes the state.
-    middleware: getDefault =>
-      getDefault({ thunk: { extraArgument }, serializableCheck: false, immutableCheck: false }),
-  });
+  const store = createStore(bySliceName(persisted), { device, reopen, database, save });
   database.onWrite(outcome => store.dispatch(writeSettled(outcome)));
   await new Promise(resolve => {
     persistor = persistStore(store, null, resolve);
   });
   return store;
 };
+
+/** For when the records cannot be opened: an empty store that saves nothing, and can restore a copy. */
+export const createRescueStore = ({ device, reopen }) =>
+  createStore(
+    bySliceName(({ reducer }) => reducer),
+    { device, reopen, database: createDatabase(device.storage), save: async () => false }
+  );

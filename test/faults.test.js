@@ -65,10 +65,11 @@ const OPERATIONS = {
   erasing: app => app.dispatch(BackupActions.eraseAll()),
 };
 
-const copyOf = async ({ storage, files }, now) => {
+const copyOf = async ({ storage, files, reminders }, now) => {
   const copy = createFakeDevice({ now });
   await copy.storage.setMany(Object.fromEntries(storage.values));
   await Promise.all([...files.disk.contents].map(file => copy.files.disk.put(...file)));
+  copy.reminders.pending = reminders.pending.filter(({ at }) => at > copy.clock.now());
   return copy;
 };
 
@@ -92,11 +93,19 @@ const run = async (operation, faultAt = () => false) => {
 
   const app = await launch(device);
   isArmed = true;
-  operation(app).catch(() => {});
+  let didFinish = false;
+  operation(app).then(
+    () => {
+      didFinish = true;
+    },
+    () => {}
+  );
   await settle();
   jest.clearAllTimers();
 
-  return { callCount, found: await everythingIn(await launch(await copyOf(device, REOPENED_AT))) };
+  const later = await launch(await copyOf(device, REOPENED_AT));
+  const found = { ...(await everythingIn(later)), alerts: later.device.reminders.pending };
+  return { callCount, didFinish, stored: device.storage.values, found };
 };
 
 beforeAll(async () => {
@@ -108,7 +117,8 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operation) => {
   it.each(Object.entries(FAULTS))('ends wholly old or wholly new after %s', async (__, fault) => {
     const old = await run(async () => {});
     const done = await run(operation);
-    expect(done.callCount).toBeGreaterThan(0);
+    expect(done.didFinish).toBe(true);
+    expect(done.stored).not.toEqual(old.stored);
 
     const calls = Array.from({ length: done.callCount }, (___, index) => index + 1);
     await mapInTurn(calls, async at => {

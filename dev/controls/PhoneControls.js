@@ -12,6 +12,7 @@ const SWITCHES = {
   whatsapp: 'WhatsApp installed',
   facetime: 'FaceTime installed',
   freeSpace: 'Disk has free space',
+  readableDisk: 'Disk can be read',
 };
 
 /** The last is the largest size that iOS offers. */

@@ -16,9 +16,12 @@ export const needFreeSpace = () => {
   if (!isOn('freeSpace')) throw new Error('ENOSPC: no space left on device');
 };
 
-/** The library's own browser build, on a disk that the controls can fill. */
+/** The library's own browser build, on a disk that the controls can fill or break. */
 export const storage = {
-  getItem: key => indexedDb.getItem(key),
+  getItem: async key => {
+    if (!isOn('readableDisk')) throw new Error('EIO: i/o error');
+    return indexedDb.getItem(key);
+  },
   getAllKeys: () => indexedDb.getAllKeys(),
   removeMany: keys => indexedDb.removeMany(keys),
   clear: () => indexedDb.clear(),

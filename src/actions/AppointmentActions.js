@@ -1,6 +1,10 @@
 import { readDetails as readStoredDetails, writeDetails } from '../database/details';
 import { describeEvent } from '../localization/appointmentText';
-import { appointmentRemoved, appointmentSaved } from '../reducers/AppointmentReducer';
+import {
+  appointmentEdited,
+  appointmentRemoved,
+  appointmentSaved,
+} from '../reducers/AppointmentReducer';
 import { detailsChanged } from '../reducers/StatusReducer';
 import { applyAttachmentChanges, filesOf } from '../rules/appointments';
 import { selectAppointment } from '../selectors/appointments';
@@ -61,8 +65,7 @@ const addToCalendar =
   async (dispatch, getState, { device }) => {
     const appointment = selectAppointment(getState(), id);
     const calendarEventId = await device.calendar.saveEvent(describeEvent(appointment));
-    if (!selectAppointment(getState(), id)) return;
-    await dispatch(andSave(appointmentSaved({ id, calendarEventId })));
+    await dispatch(andSave(appointmentEdited({ id, changes: { calendarEventId } })));
   };
 
 const remove =

@@ -8,6 +8,7 @@ import { mapInTurn } from '../utilities/turns';
 import { FileActions } from './FileActions';
 import { ProfileActions } from './ProfileActions';
 import { ReminderActions } from './ReminderActions';
+import { andSave } from './saving';
 
 const restoreFolder = files => `${foldersOf(files).work}/restore`;
 
@@ -23,7 +24,7 @@ const pack =
     await emptyFolder(device.files, shared);
     const profile = { ...records.profile, lastExportAt };
     await packBackup(device, { ...records, profile }, { zipPath, onProgress });
-    return { zipPath, lastExportAt };
+    return { zipPath, lastExportAt, unreadableMonths: records.unreadableMonths };
   };
 
 /** A copy that never left the share sheet does not count as the last one made. */
@@ -76,7 +77,7 @@ const restore =
       throw error;
     }
     const { store } = await reopen();
-    store?.dispatch(restoreFinished({ missingCount }));
+    await store?.dispatch(andSave(restoreFinished({ missingCount })));
     await store?.dispatch(ReminderActions.askIfFirstNeeded());
   };
 

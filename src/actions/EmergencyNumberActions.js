@@ -1,10 +1,10 @@
-import { numberRemoved, numberSaved } from '../reducers/EmergencyNumberReducer';
+import { numberEdited, numberRemoved, numberSaved } from '../reducers/EmergencyNumberReducer';
 import { newId } from '../utilities/newId';
 import { andSave } from './saving';
 
 const save = (fields, id = newId()) => andSave(numberSaved({ ...fields, id }));
 
-const confirm = id => save({ confirmed: true }, id);
+const confirm = id => andSave(numberEdited({ id, changes: { confirmed: true } }));
 
 const remove = id => andSave(numberRemoved(id));
 

@@ -1,4 +1,4 @@
-import { attachmentPath } from '../database/folders';
+import { attachmentPath, foldersOf } from '../database/folders';
 import { VOICE_NOTE_SECONDS } from '../rules/appointments';
 import { withChanges } from '../rules/lists';
 import { selectRegion } from '../selectors/profile';
@@ -7,7 +7,10 @@ import { Refusal } from '../utilities/Refusal';
 import { AppointmentActions } from './AppointmentActions';
 import { FileActions } from './FileActions';
 
-/** The recorder reports several times a second. This long a gap means that a call has stopped it. */
+/**
+ * The recorder reports several times a second, so this long a gap means that a call has stopped it.
+ * That is on iOS: Android goes on recording silence until the app is left.
+ */
 const STALL = 3000;
 
 /**
@@ -17,7 +20,9 @@ const STALL = 3000;
 const record =
   ({ onSeconds, untilStopped }) =>
   async (dispatch, getState, { device: { recorder, files, appState, display } }) => {
-    const path = `${files.cachePath}/${newId()}.m4a`;
+    const { work } = foldersOf(files);
+    await files.makeFolder(work);
+    const path = `${work}/${newId()}.m4a`;
     let seconds = 0;
     let stallTimer;
     let end;

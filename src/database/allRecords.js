@@ -9,7 +9,7 @@ import { byId, groupedBy, idsOf, mapValues, objectFrom } from '../rules/lists';
 import { recentTakesOf } from '../rules/marking';
 import { mapInTurn } from '../utilities/turns';
 import { readDetails } from './details';
-import { readMonth, storedMonths } from './history';
+import { readableMonths, storedMonths } from './history';
 import { FORMAT_KEY, detailsKey, monthKey, sliceKey } from './keys';
 import { FORMAT_VERSION } from './migrations';
 
@@ -23,8 +23,9 @@ const fieldsOf = (slice, state) =>
 export const readAllRecords = async (state, database) => {
   const { medicines, days: open, generatedThrough } = state.regimen;
   const lists = objectFrom(LIST_NAMES, name => listSelectors(name).selectAll(state));
-  const months = await mapInTurn(await storedMonths(database), month => readMonth(database, month));
-  const days = Object.assign({}, ...months, open);
+  const stored = await storedMonths(database);
+  const months = await readableMonths(database, stored);
+  const days = Object.assign({}, ...Object.values(months), open);
   const details = await mapInTurn(idsOf(lists.appointments), async id => [
     id,
     await readDetails(database, id),
@@ -41,6 +42,7 @@ export const readAllRecords = async (state, database) => {
       .filter(({ medicineId }) => medicines[medicineId]),
     generatedThrough,
     details: Object.fromEntries(details),
+    unreadableMonths: stored.filter(month => !months[month]),
   };
 };
 

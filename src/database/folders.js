@@ -3,7 +3,7 @@ export const foldersOf = ({ documentsPath, cachePath }) => ({
   attachments: `${documentsPath}/attachments`,
   /** PDFs and zips on their way to another app. Android shares only from the cache. */
   shared: `${cachePath}/shared`,
-  /** A backup while it is being packed or unpacked. */
+  /** A backup while it is being packed or unpacked, and a voice note while it is being recorded. */
   work: `${cachePath}/work`,
 });
 

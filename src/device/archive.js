@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
-import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
+import { ErrorCodes, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 
 import { Refusal } from '../utilities/Refusal';
 
@@ -20,5 +20,10 @@ export const archive = {
         cause,
       });
     }),
-  unzip: (zipPath, folder) => unzip(zipPath, folder),
+  unzip: (zipPath, folder) =>
+    unzip(zipPath, folder).catch(cause => {
+      throw cause.code === ErrorCodes.CORRUPT_ARCHIVE
+        ? new Refusal('backup_unreadable', { cause })
+        : cause;
+    }),
 };

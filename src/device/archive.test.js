@@ -36,3 +36,9 @@ it('tells another kind of file apart on Android, where one can arrive', async ()
     Platform.select({ android: 'not_a_backup', ios: 'backup_incomplete' })
   );
 });
+
+it('names damage that shows only while unzipping', async () => {
+  native.unzip.mockRejectedValueOnce({ code: 'ERR_CORRUPT_ARCHIVE' });
+
+  await expect(archive.unzip('/cache/a.zip', '/cache/work')).rejects.toThrow('backup_unreadable');
+});

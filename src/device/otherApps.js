@@ -1,8 +1,5 @@
 import { Linking } from 'react-native';
 
-/** The library answers with the same file for as long as the process lives. */
-let hasAskedForLaunchFile = false;
-
 export const otherApps = {
   /** iOS can reject instead of answering no. */
   canOpen: url => Linking.canOpenURL(url).catch(() => false),
@@ -10,8 +7,7 @@ export const otherApps = {
   openSettings: () => Linking.openSettings(),
   /** Hears of each file opened with the app, even the one that launched it. Returns a way to stop. */
   onFileOpened: listener => {
-    if (!hasAskedForLaunchFile) Linking.getInitialURL().then(url => url && listener(url));
-    hasAskedForLaunchFile = true;
+    Linking.getInitialURL().then(url => url && listener(url));
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
   },

@@ -10,11 +10,10 @@ it('takes a rejected probe as no', async () => {
   expect(await otherApps.canOpen('whatsapp://send')).toBe(false);
 });
 
-it('passes on the file that launched the app only once', async () => {
+it('passes on the file that launched the app', async () => {
   Linking.getInitialURL.mockResolvedValue('content://mail/7');
   const listener = jest.fn();
 
-  otherApps.onFileOpened(listener);
   otherApps.onFileOpened(listener);
   await jest.advanceTimersByTimeAsync(0);
 

@@ -1,5 +1,6 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
+import { files } from './files';
 import { pathOf } from './fileUrls';
 import { needPermission } from './permissions';
 
@@ -15,9 +16,21 @@ const OPTIONS = {
   assetRepresentationMode: 'compatible',
 };
 
-const pathsFrom = ({ errorCode, errorMessage, assets = [] }) => {
-  if (errorCode) throw new Error(errorMessage ?? errorCode);
-  return assets.map(({ uri }) => pathOf(uri));
+/** On Android the library also makes an untouched copy of each photo, and never says where. */
+const removeSpareCopies = async wanted => {
+  const spares = (await files.list(files.cachePath)).filter(
+    name => name.startsWith('rn_image_picker') && !wanted.some(path => path.endsWith(name))
+  );
+  await Promise.allSettled(spares.map(name => files.remove(`${files.cachePath}/${name}`)));
+};
+
+/** On a full disk the library reports no error, only a photo that has no size. */
+const pathsFrom = async ({ errorCode, errorMessage, assets = [] }) => {
+  const isWhole = assets.every(({ width, fileSize }) => width > 0 && fileSize > 0);
+  const paths = isWhole ? assets.map(({ uri }) => pathOf(uri)) : [];
+  await removeSpareCopies(paths);
+  if (errorCode || !isWhole) throw new Error(errorMessage ?? errorCode ?? 'A photo is empty');
+  return paths;
 };
 
 /** Both resolve to the paths of temporary files, which are none if the person backs out. */

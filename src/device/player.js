@@ -24,7 +24,10 @@ export const player = {
     sound.setSubscriptionDuration(REPORT_SECONDS);
     sound.addPlayBackListener(({ currentPosition }) => onProgress(currentPosition));
     sound.addPlaybackEndListener(() => finish(true));
-    await sound.startPlayer(path);
+    await sound.startPlayer(path).catch(async error => {
+      await finish(false);
+      throw error;
+    });
     if (from > 0) await sound.seekToPlayer(from);
   },
   stop: () => finish(false),

@@ -1,7 +1,14 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
-/** Resolves to whether an app was chosen, which still does not prove that it sent anything. */
-const share = async content => (await Share.open({ ...content, failOnCancel: false })).success;
+/**
+ * Resolves to false if the person closed the sheet, which only iOS can tell: on Android the answer
+ * is the other app's, and many say "cancelled" after sending. True does not prove that it was sent.
+ */
+const share = async content => {
+  const { success } = await Share.open({ ...content, failOnCancel: false });
+  return success || Platform.OS === 'android';
+};
 
 export const sharing = {
   shareFile: (path, type) => share({ url: `file://${path}`, type }),

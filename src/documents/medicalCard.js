@@ -1,6 +1,7 @@
 import { stringsOf } from '../localization';
 import { formatDate } from '../localization/dateText';
 import { describePlan, formatMedicineName } from '../localization/medicineText';
+import { joinFacts } from '../localization/words';
 import { shownPhone } from '../rules/contacts';
 import { dateOf } from '../rules/dates';
 import { html } from './html';
@@ -66,7 +67,7 @@ export const cardAsHtml = card =>
     footer: card.footer,
   });
 
-const entryAsText = ({ title, lines = [] }) => [title, ...lines].filter(Boolean).join(' · ');
+const entryAsText = ({ title, lines = [] }) => joinFacts([title, ...lines]);
 
 export const cardAsText = ({ name, lines, sections, footer }) =>
   [

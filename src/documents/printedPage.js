@@ -1,3 +1,4 @@
+import { joinFacts } from '../localization/words';
 import { html } from './html';
 import { PRINTED_STYLE } from './printedStyle';
 
@@ -25,5 +26,8 @@ export const printedPerson = ({ name, lines }) =>
   html`<h1>${name}</h1>
     ${lines.map(line => html`<p>${line}</p>`)}`;
 
+/** A line must not end between a number and its unit. */
+const unbroken = text => text.replace(/(\d) /g, '$1\u00a0');
+
 export const printedEntry = ({ title, lines = [] }) =>
-  html`<div class="entry"><b>${title}</b><span>${lines.filter(Boolean).join(' · ')}</span></div>`;
+  html`<div class="entry"><b>${title}</b><span>${unbroken(joinFacts(lines))}</span></div>`;

@@ -50,8 +50,7 @@ export const PRINTED_STYLE = html`<style>
     font-weight: normal;
   }
   tr,
-  .entry,
-  .whole {
+  .entry {
     break-inside: avoid;
   }
   footer {

@@ -5,6 +5,7 @@ const BOLD_FONT = 'RobotoSlab-Bold';
 export const TEXT_VARIANTS = {
   title: { fontFamily: BOLD_FONT, base: 32, cap: 60 },
   heading: { fontFamily: BOLD_FONT, base: 24, cap: 60 },
+  large: { fontFamily: REGULAR_FONT, base: 24, cap: 53 },
   strong: { fontFamily: BOLD_FONT, base: 20, cap: 53 },
   body: { fontFamily: REGULAR_FONT, base: 20, cap: 53 },
   tab: { fontFamily: REGULAR_FONT, base: 16, cap: 22 },

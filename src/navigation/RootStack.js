@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useAppearance } from '../context/AppearanceContext';
-import { useRestoreOffer } from '../hooks/useRestoreOffer';
+import { useKeepUpToDate } from '../hooks/useKeepUpToDate';
 import { selectIsSetUp } from '../selectors/profile';
 import { FIRST_RUN_PAGES, MAIN_PAGES } from './pages';
 
@@ -16,7 +16,7 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 export const RootStack = () => {
   const { colors, isDark } = useAppearance();
   const pages = useSelector(selectIsSetUp) ? MAIN_PAGES : FIRST_RUN_PAGES;
-  useRestoreOffer();
+  useKeepUpToDate();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,

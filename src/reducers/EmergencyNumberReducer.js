@@ -2,4 +2,8 @@ import { createListSlice } from './createListSlice';
 
 export const emergencyNumberSlice = createListSlice('emergencyNumbers');
 
-export const { saved: numberSaved, removed: numberRemoved } = emergencyNumberSlice.actions;
+export const {
+  saved: numberSaved,
+  edited: numberEdited,
+  removed: numberRemoved,
+} = emergencyNumberSlice.actions;

@@ -7,4 +7,4 @@ export const jobSlice = createListSlice('jobs', builder =>
   )
 );
 
-export const { saved: jobSaved, removed: jobRemoved } = jobSlice.actions;
+export const { saved: jobSaved, edited: jobEdited, removed: jobRemoved } = jobSlice.actions;

@@ -2,12 +2,12 @@ import { createEntityAdapter, createSlice, original } from '@reduxjs/toolkit';
 
 const adapter = createEntityAdapter();
 
-/** A slice of records by id. `saved` adds a record, or changes the given fields of one. */
+/** A slice of records by id. `saved` takes a whole record. `edited` does nothing to a deleted one. */
 export const createListSlice = (name, extraReducers) =>
   createSlice({
     name,
     initialState: adapter.getInitialState(),
-    reducers: { saved: adapter.upsertOne, removed: adapter.removeOne },
+    reducers: { saved: adapter.upsertOne, edited: adapter.updateOne, removed: adapter.removeOne },
     extraReducers,
   });
 

@@ -11,6 +11,9 @@ const EXTENSION = /[ ,;]*(?:ext(?:ension)?|anexo|int(?:erno)?|x)[.:]? ?(\d{1,6})
 /** Prefixes that people still write, but that are no longer part of the number. */
 const OLD_PREFIXES = { MX: /^(044|045|01)(?=\d{10}$)/, CL: /^0(?=\d{9}$)/ };
 
+/** "131 - 132", "112 061": joined, these would dial a wrong number. */
+const SEVERAL_CODES = /^([01]\d\d|911)([ .-]+([01]\d\d|911))+$/;
+
 const withoutPunctuation = text => text.replace(/[ .()/\u2010-\u2015\u2212-]/g, '');
 
 const holdsTwoNumbers = (text, leastDigits) =>
@@ -48,7 +51,7 @@ export const inspectPhone = e164 => {
 export const parseEmergencyNumber = typed => {
   const text = plainText(typed);
   if (text === '') return { error: 'number_missing' };
-  if (holdsTwoNumbers(text, 2)) return { error: 'two_numbers' };
+  if (holdsTwoNumbers(text, 2) || SEVERAL_CODES.test(text)) return { error: 'two_numbers' };
   const dialled = withoutPunctuation(text);
   return /^[+*#]?\d{2,15}$/.test(dialled) ? { value: dialled } : { error: 'unreadable' };
 };

@@ -16,3 +16,11 @@ it('reads a number that was pasted with its label', () => {
 it('finds the extension', () => {
   expect(extensionOf('(01) 234 5678 anexo 12')).toBe('12');
 });
+
+it.each(['131 - 132 - 133', '112 061'])('does not join "%s" into one number', typed => {
+  expect(parseEmergencyNumber(typed)).toEqual({ error: 'two_numbers' });
+});
+
+it('takes a long emergency number written in threes', () => {
+  expect(parseEmergencyNumber('900 123 456')).toEqual({ value: '900123456' });
+});

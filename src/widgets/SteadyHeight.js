@@ -23,7 +23,7 @@ export const SteadyHeight = ({ children }) => {
 };
 
 const localStyles = StyleSheet.create({
-  box: { gap: SPACE.small, justifyContent: 'center' },
+  box: { gap: SPACE.small, justifyContent: 'space-between' },
 });
 
 SteadyHeight.propTypes = {

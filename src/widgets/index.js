@@ -23,7 +23,7 @@ export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 
 export { ChoiceField } from './form/ChoiceField';
-export { Field } from './form/Field';
+export { ClearButton } from './form/ClearButton';
 export { Fold } from './form/Fold';
 export { useFormTools } from './form/FormContext';
 export { FormPage } from './form/FormPage';

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual, useDispatch } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { AppointmentActions } from '../../actions/AppointmentActions';
 import { useAttempt } from '../../hooks/useAttempt';
 import { describeEvent } from '../../localization/appointmentText';
+import { formatDay } from '../../localization/dateText';
 import { appointmentToForm, readAppointmentForm } from '../../rules/appointmentForm';
+import { selectToday } from '../../selectors/status';
 import { appointmentShape, detailsShape } from '../../shapes';
 import { FormPage, PickerField, SwitchField, TextField, useAsk } from '../../widgets';
 import { ExtrasFields } from './ExtrasFields';
@@ -17,6 +19,7 @@ const AppointmentForm = ({ appointment = null, details }) => {
   const dispatch = useDispatch();
   const ask = useAsk();
   const attempt = useAttempt();
+  const today = useSelector(selectToday);
   const [opened] = useState({ appointment, details });
 
   const offerCalendarUpdate = async id => {
@@ -33,9 +36,20 @@ const AppointmentForm = ({ appointment = null, details }) => {
     appointment?.calendarEventId &&
     !shallowEqual(describeEvent(appointment), describeEvent({ ...appointment, ...fields }));
 
+  const confirmDate = ({ date }) =>
+    date >= today ||
+    date === appointment?.date ||
+    ask({
+      title: t('pastDate.title'),
+      paragraphs: [t('pastDate.message', { day: formatDay(date) })],
+      answers: [{ label: t('saveAnyway') }],
+    });
+
   const save = async fields => {
+    if (!(await confirmDate(fields))) return false;
     const id = await dispatch(AppointmentActions.save(fields, opened));
     if (outdatesEvent(fields)) await offerCalendarUpdate(id);
+    return true;
   };
 
   return (

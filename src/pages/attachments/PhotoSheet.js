@@ -24,7 +24,10 @@ export const PhotoSheet = ({ uri, name, canDelete, onClose }) => {
           label={isZoomed ? t('zoomOut') : t('zoomIn')}
           onPress={() => setIsZoomed(!isZoomed)}
         />
-        {canDelete && <Button kind="danger" label={t('delete')} onPress={() => onClose(true)} />}
+        {isZoomed && <Button label={t('back')} onPress={() => onClose()} />}
+        {canDelete && !isZoomed && (
+          <Button kind="danger" label={t('delete')} onPress={() => onClose(true)} />
+        )}
       </ButtonRow>
       <ScrollView horizontal={isZoomed} scrollEnabled={isZoomed}>
         <Image

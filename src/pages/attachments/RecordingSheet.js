@@ -13,7 +13,7 @@ export const RecordingSheet = ({ seconds, onClose }) => {
   const elapsed = useSyncExternalStore(seconds.subscribe, seconds.get);
 
   return (
-    <Sheet title={t('recording')} closeLabel={t('finish')} onClose={onClose}>
+    <Sheet title={t('recording')} closeLabel={t('finish')} onClose={() => onClose(true)}>
       <AppText variant="title" centered>
         {formatSeconds(elapsed)}
       </AppText>

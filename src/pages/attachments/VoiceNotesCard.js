@@ -9,7 +9,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { isPhoto } from '../../rules/appointments';
 import { attachmentShape } from '../../shapes';
 import { createSignal } from '../../utilities/createSignal';
-import { Button, Card, CardSection } from '../../widgets';
+import { Button, Card, CardSection, useAsk } from '../../widgets';
 import { RecordingSheet } from './RecordingSheet';
 import { Transcript } from './Transcript';
 import { VoiceNote } from './VoiceNote';
@@ -21,17 +21,23 @@ export const VoiceNotesCard = ({ attachments, appointmentId = null, onChange, on
   const { player } = useDevice();
   const showSheet = useShowSheet();
   const attempt = useAttempt();
+  const ask = useAsk();
 
   const record = async () => {
     await player.stop();
     const seconds = createSignal(0);
+    let wasFinishedByHand = false;
     const recording = VoiceNoteActions.record({
       onSeconds: seconds.set,
-      untilStopped: ended => showSheet(RecordingSheet, { seconds }, ended),
+      untilStopped: async ended => {
+        wasFinishedByHand = await showSheet(RecordingSheet, { seconds }, ended);
+      },
     });
     const alternative = { label: t('writeInstead'), run: onWriteInstead };
     const added = await attempt(dispatch(recording), 'recording_failed', alternative);
-    if (added) await onChange([...attachments, ...added]);
+    if (!added) return;
+    await onChange([...attachments, ...added]);
+    if (!wasFinishedByHand) await ask({ title: t('stopped'), closeLabel: t('understood') });
   };
 
   return (

@@ -32,6 +32,7 @@ it('stops by itself at five minutes', async () => {
   await press('Grabar nota de voz');
 
   await wait(310_000);
+  await press('Entendido');
 
   expect(text('0:00 de 5:00')).toBeOnTheScreen();
 });
@@ -40,14 +41,16 @@ it('keeps a recording when the app is left', async () => {
   await recordTenSeconds();
 
   await happen(() => device.appState.become('background'));
+  await press('Entendido');
 
   expect(text('0:00 de 0:10')).toBeOnTheScreen();
 });
 
-it('keeps a recording that a call has stopped', async () => {
+it('keeps a recording whose recorder stops reporting, as in a call on iOS', async () => {
   await recordTenSeconds();
 
   await happen(device.recorder.stall, 4000);
+  await press('Entendido');
 
   expect(text('0:00 de 0:10')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { BackupActions } from '../../actions/BackupActions';
 import { useAttempt } from '../../hooks/useAttempt';
 import { plainText } from '../../rules/fields';
 import { AppText, FormPage, Notice, TextField } from '../../widgets';
+import { useLastExport } from './useLastExport';
 
 const read = ({ word }) =>
   plainText(word) === 'borrar' ? {} : { errors: { word: 'type_borrar' } };
@@ -13,11 +14,13 @@ export const ErasePage = () => {
   const { t } = useTranslation('backup', { keyPrefix: 'erase' });
   const dispatch = useDispatch();
   const attempt = useAttempt();
+  const lastExport = useLastExport();
 
   // Erasing starts the app afresh, so there is no page left to close when it is done.
   return (
     <FormPage
       title={t('title')}
+      subtitle={lastExport}
       initialValues={{ word: '' }}
       read={read}
       saveLabel={t('title')}

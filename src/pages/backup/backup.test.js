@@ -75,3 +75,24 @@ describe('Borrar todo', () => {
     expect(text('Es un organizador')).toBeOnTheScreen();
   });
 });
+
+it('restores a copy over records that cannot be opened', async () => {
+  const app = await launchHousehold();
+  const zip = await exportZip(app);
+  app.device.storage.values.set('persist:contacts', '{');
+  await openWithApp(await showApp(app.device), zip);
+
+  await press('Recuperar');
+
+  expect(text('Levotiroxina')).toBeOnTheScreen();
+});
+
+it('names a month that cannot be read before exporting the rest', async () => {
+  const { device } = await launchHousehold();
+  device.storage.values.set('doses:2026-11', '{');
+  await showApp(device);
+
+  await pressEach('Más', 'Ajustes', 'Hacer una copia', 'Exportar mis datos');
+
+  expect(text(/No se pudieron leer las tomas de noviembre de 2026/)).toBeOnTheScreen();
+});

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { describeCard } from '../../documents/medicalCard';
 import { selectCardRecords } from '../../selectors/medicalCard';
-import { Card, CardSection, Summary } from '../../widgets';
+import { AppText, Card, CardSection, Lines, Summary } from '../../widgets';
 
 const ICONS = {
   allergies: 'alert-outline',
@@ -23,7 +23,8 @@ export const CardContents = () => {
         <Card key={name} icon={ICONS[name]} title={title}>
           {entries.map(entry => (
             <CardSection key={entry.id ?? name}>
-              <Summary variant="title" title={entry.title} lines={entry.lines} />
+              <AppText variant="title">{entry.title}</AppText>
+              <Lines variant="large" lines={entry.lines ?? []} />
             </CardSection>
           ))}
         </Card>

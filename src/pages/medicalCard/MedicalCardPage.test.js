@@ -32,7 +32,7 @@ it('lists only medicines within their dates', async () => {
   const device = await showHoy({ medicines: [{}, { name: 'Futura', startDate: '2027-02-01' }] });
   await pressEach('Más', 'Ficha médica');
 
-  expect(await shareAsText(device)).toMatch(/MEDICINAS\nMetformina.*\n\n/);
+  expect(await shareAsText(device)).toMatch(/MEDICINAS ACTUALES\nMetformina.*\n\n/);
 });
 
 it('keeps a name as text in the PDF', async () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Labelled, useFormField } from '../../widgets';
+import { ClearButton, Labelled, useFormField } from '../../widgets';
 import { AddPhotoButtons } from '../attachments/AddPhotoButtons';
 import { Thumbnail } from '../attachments/Thumbnail';
 
@@ -14,13 +14,7 @@ export const PhotoField = () => {
       {photo ? (
         <>
           <Thumbnail file={photo} name={label} />
-          <Button
-            kind="link"
-            icon="close"
-            label={t('remove')}
-            about={label}
-            onPress={() => setValue(null)}
-          />
+          <ClearButton about={label} onPress={() => setValue(null)} />
         </>
       ) : (
         <AddPhotoButtons room={1} onAdd={([{ file }]) => setValue(file)} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { EmergencyNumberActions } from '../../actions/EmergencyNumberActions';
@@ -13,12 +14,15 @@ export const EmergencyNumberCard = ({ id, label, number, confirmed }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const about = `${label}, ${number}`;
+  // iOS may refuse a link to a number that has * or #.
+  const mayNotDial = Platform.OS === 'ios' && /[*#]/.test(number);
 
   return (
     <Card icon="ambulance" title={label}>
       <CardSection>
         <AppText variant="title">{number}</AppText>
         <CallNowButton kind="sos" number={number} about={about} />
+        {mayNotDial && <AppText tone="error">{t('dialByHand')}</AppText>}
         {confirmed ? (
           <IconText icon="check-circle" tone="success">
             {t('confirmed')}

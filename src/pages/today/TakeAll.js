@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { DoseActions } from '../../actions/DoseActions';
@@ -29,9 +30,11 @@ export const TakeAll = ({ doses, isMain }) => {
             onPress={() => dispatch(DoseActions.mark(idsOf(pending), STATUS.TAKEN))}
           />
         ) : (
-          <AppText tone="soft">
-            {t('markedCount', { marked: doses.length - pending.length, total: doses.length })}
-          </AppText>
+          <View style={{ marginVertical: 'auto' }}>
+            <AppText tone="soft">
+              {t('markedCount', { marked: doses.length - pending.length, total: doses.length })}
+            </AppText>
+          </View>
         )}
       </SteadyHeight>
     </CardSection>

@@ -2,9 +2,9 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
 import { formatDay, formatTime } from '../../localization/dateText';
-import { Button } from '../Button';
 import { ValueBox } from '../inputs/ValueBox';
 import { usePicker } from '../sheets/usePicker';
+import { ClearButton } from './ClearButton';
 import { Field } from './Field';
 import { useFormField } from './useFormField';
 
@@ -27,15 +27,7 @@ export const PickerField = ({ name, label, mode, isOptional = false, opensAt = n
   return (
     <Field name={name} label={label} hint={isOptional ? t('optional') : null}>
       <ValueBox label={label} text={text} icon={icon} hasError={hasError} onPress={choose} />
-      {isOptional && value && (
-        <Button
-          kind="link"
-          icon="close"
-          label={t('remove')}
-          about={label}
-          onPress={() => setValue(null)}
-        />
-      )}
+      {isOptional && value && <ClearButton about={label} onPress={() => setValue(null)} />}
     </Field>
   );
 };

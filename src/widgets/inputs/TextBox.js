@@ -20,9 +20,12 @@ const KINDS = {
 };
 
 export const TextBox = ({ label, kind = 'sentence', hasError = false, ...inputProps }) => {
-  const { colors, scale, isDark } = useAppearance();
+  const { colors, scale, isDark, isLarge } = useAppearance();
   const box = useBoxStyle({ hasError });
   const fontSize = fontSizeOf('body', scale);
+
+  // At large sizes a name is wider than its box, so words wrap instead of sliding out of sight.
+  const wraps = isLarge && !KINDS[kind].keyboardType;
 
   return (
     <TextInput
@@ -37,6 +40,7 @@ export const TextBox = ({ label, kind = 'sentence', hasError = false, ...inputPr
         { color: colors.text, fontFamily: REGULAR_FONT, fontSize },
         kind === 'notes' && { minHeight: 6 * fontSize },
       ]}
+      {...(wraps && { multiline: true, scrollEnabled: false })}
       {...KINDS[kind]}
       {...inputProps}
     />

@@ -16,6 +16,14 @@ const details = async (person, look) => {
   await person.press('Volver');
 };
 
+const addedTime = async (person, look) => {
+  await person.pressEach(/^Levotiroxina/, 'Editar', '10:00 de la noche', 'Guardar');
+  await look('sheet-added-time', '¿Desde hoy o desde mañana?');
+  await person.press('Desde mañana');
+  await person.sees('Existencias');
+  await person.press('Volver');
+};
+
 const history = async (person, look) => {
   await person.press('Historial');
   await person.press('Anterior');
@@ -56,7 +64,8 @@ const form = async (person, look) => {
 
 const medicines = async (person, look) => {
   await person.loadSamples();
-  await person.press('Medicinas');
+  await person.pressEach('Tomadas todas', 'Medicinas');
+  await addedTime(person, look);
   await details(person, look);
   await history(person, look);
   await form(person, look);

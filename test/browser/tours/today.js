@@ -14,6 +14,9 @@ const today = async (person, look) => {
   await person.turnOff('Notifications allowed');
   await person.turnOff('Disk has free space');
   await look('today-troubles', 'No se pudo guardar');
+  await person.turnOff('Disk can be read');
+  await person.page.reload();
+  await look('records-error', 'No se pudieron abrir sus datos');
 };
 
 module.exports = { today };

@@ -1,12 +1,11 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
-import { codeOf } from '../../utilities/Refusal';
 import { Button, Notice, Page } from '../../widgets';
 
-export const RecordsErrorPage = ({ error, onRetry }) => {
+/** Takes the place of the whole app, when its records or its screens cannot be shown. */
+export const ProblemPage = ({ cause, onRetry }) => {
   const { t } = useTranslation('problems');
-  const cause = codeOf(error, 'unreadable_records');
 
   return (
     <Page isRoot title={t(`${cause}.title`)}>
@@ -16,7 +15,7 @@ export const RecordsErrorPage = ({ error, onRetry }) => {
   );
 };
 
-RecordsErrorPage.propTypes = {
-  error: PropTypes.instanceOf(Error).isRequired,
+ProblemPage.propTypes = {
+  cause: PropTypes.string.isRequired,
   onRetry: PropTypes.func.isRequired,
 };
