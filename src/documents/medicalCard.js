@@ -38,16 +38,18 @@ export const describeCard = ({ card, profile, medicines, contacts, today }) => {
 
   return {
     name: profile.fullName,
-    lines: [
-      describeBirth(profile),
-      card.updatedAt && t('updatedOn', { date: formatDate(dateOf(card.updatedAt)) }),
-    ].filter(Boolean),
+    lines: [describeBirth(profile)].filter(Boolean),
     sections: Object.entries(sections).map(([name, entries]) => ({
       name,
       title: t(`sections.${name}`),
       entries: entries.length > 0 ? entries : entriesOf(t('notEntered')),
     })),
-    footer: t('footer', { date: formatDate(today) }),
+    footer: [
+      card.updatedAt && t('updatedOn', { date: formatDate(dateOf(card.updatedAt)) }),
+      t('footer', { date: formatDate(today) }),
+    ]
+      .filter(Boolean)
+      .join(' '),
   };
 };
 

@@ -16,15 +16,22 @@ const KINDS = {
   link: { tone: 'primary' },
 };
 
-/** A longer label needs the whole line at large sizes, so it goes without its icon. */
-const SHORT_LABEL = 7;
-
-/** `about` tells a screen reader which record the button is for: "Tomada: Metformina". */
-export const Button = ({ label, about = null, icon = null, kind = 'outline', ...touchProps }) => {
+/**
+ * `about` tells a screen reader which record the button is for: "Tomada: Metformina".
+ * At large sizes the label needs the whole line, so the icon goes, unless the button `keepsIcon`.
+ */
+export const Button = ({
+  label,
+  about = null,
+  icon = null,
+  keepsIcon = false,
+  kind = 'outline',
+  ...touchProps
+}) => {
   const { colors, isLarge } = useAppearance();
   const { fill, edge, tone } = KINDS[kind];
   const isLink = kind === 'link';
-  const showsIcon = icon !== null && (!isLarge || isLink || label.length <= SHORT_LABEL);
+  const showsIcon = icon !== null && (!isLarge || isLink || keepsIcon);
 
   return (
     <Touchable
@@ -70,5 +77,6 @@ Button.propTypes = {
   label: PropTypes.string.isRequired,
   about: PropTypes.string,
   icon: PropTypes.string,
+  keepsIcon: PropTypes.bool,
   kind: PropTypes.oneOf(Object.keys(KINDS)),
 };

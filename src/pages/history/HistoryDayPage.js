@@ -6,7 +6,7 @@ import { useHistory } from '../../hooks/useHistory';
 import { formatDay, formatTime } from '../../localization/dateText';
 import { describeAmount } from '../../localization/doseText';
 import { capitalize } from '../../localization/words';
-import { groupsOf } from '../../rules/lists';
+import { groupsOf, sortBy } from '../../rules/lists';
 import { selectMedicinesById } from '../../selectors/medicines';
 import { selectToday } from '../../selectors/status';
 import { Card, CardSection, Notice, Page, Summary } from '../../widgets';
@@ -18,6 +18,7 @@ export const HistoryDayPage = () => {
   const today = useSelector(selectToday);
   const medicines = useSelector(selectMedicinesById);
   const { doses, failed } = useHistory({ from: date, to: date, medicineId });
+  const nameOf = dose => medicines[dose.medicineId].name;
 
   return (
     <Page title={capitalize(formatDay(date, today))}>
@@ -25,10 +26,10 @@ export const HistoryDayPage = () => {
       {doses?.length === 0 && <Notice kind="info" text={t('emptyDay')} />}
       {groupsOf(doses ?? [], ({ time }) => time).map(group => (
         <Card key={group[0].time} icon="clock-outline" title={formatTime(group[0].time)}>
-          {group.map(dose => (
+          {sortBy(group, nameOf).map(dose => (
             <CardSection key={dose.id}>
-              <Summary title={medicines[dose.medicineId].name} lines={[describeAmount(dose)]} />
-              <DoseStatus dose={dose} name={medicines[dose.medicineId].name} />
+              <Summary title={nameOf(dose)} lines={[describeAmount(dose)]} />
+              <DoseStatus dose={dose} name={nameOf(dose)} />
             </CardSection>
           ))}
         </Card>

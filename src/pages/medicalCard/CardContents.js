@@ -29,6 +29,7 @@ export const CardContents = () => {
           ))}
         </Card>
       ))}
+      <AppText tone="soft">{card.footer}</AppText>
     </>
   );
 };

@@ -51,12 +51,14 @@ export const AppearancePage = () => {
             <Button
               repeats
               icon="minus-thick"
+              keepsIcon
               label={t('smaller')}
               onPress={() => changeBy(-TEXT_SCALE.step)}
             />
             <Button
               repeats
               icon="plus-thick"
+              keepsIcon
               label={t('larger')}
               onPress={() => changeBy(TEXT_SCALE.step)}
             />

@@ -12,6 +12,7 @@ export const SosButton = () => {
     <Button
       kind="sos"
       icon="phone-alert"
+      keepsIcon
       label={t('title')}
       onPress={() => navigation.navigate(ROUTES.SOS)}
     />

@@ -35,6 +35,7 @@ export const DoseButtons = ({ dose, name, isMain }) => {
         <Button
           kind={isMain ? 'main' : 'outline'}
           icon="check"
+          keepsIcon
           label={t('take')}
           about={about}
           onPress={() => mark(STATUS.TAKEN)}
