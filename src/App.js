@@ -6,8 +6,8 @@ import { Provider } from 'react-redux';
 
 import './localization';
 import { DeviceContext } from './context/DeviceContext';
-import { OpenApp } from './OpenApp';
 import { RestoreOffer } from './pages/backup/RestoreOffer';
+import { Screens } from './Screens';
 import { AppFrame, AppearanceProvider } from './widgets';
 
 export const App = ({ session }) => {
@@ -26,9 +26,13 @@ export const App = ({ session }) => {
         <SafeAreaProvider>
           {store || error ? (
             <Provider store={store ?? rescueStore}>
-              <OpenApp error={error} onRetry={session.open}>
-                <RestoreOffer url={openedUrl} onTaken={() => setOpenedUrl(null)} />
-              </OpenApp>
+              <Screens error={error} onRetry={session.open}>
+                <RestoreOffer
+                  url={openedUrl}
+                  hasUnreadRecords={!store}
+                  onTaken={() => setOpenedUrl(null)}
+                />
+              </Screens>
             </Provider>
           ) : (
             <AppearanceProvider>

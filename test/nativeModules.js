@@ -29,6 +29,8 @@ Object.assign(NativeModules, {
   RNCMaterialDatePicker: nativeModule('open'),
   RNCMaterialTimePicker: nativeModule('open'),
   RNCTimePicker: nativeModule('open'),
+  RNAsyncStorage: nativeModule('getValues setValues'),
+  RNDeviceInfo: nativeModule('addListener'),
   RNEventEmitter: nativeModule('addListener'),
   RNFSManager: nativeModule(
     'exists read readDir unlink mkdir readFile writeFile moveFile copyFile',

@@ -27,12 +27,13 @@ const pack =
     return { zipPath, lastExportAt, unreadableMonths: records.unreadableMonths };
   };
 
-/** A copy that never left the share sheet does not count as the last one made. */
+/** A copy counts as made once it has left the app. `askIfSent` is for when the phone cannot tell. */
 const share =
-  ({ zipPath, lastExportAt }) =>
+  ({ zipPath, lastExportAt }, askIfSent) =>
   async (dispatch, getState, { device }) => {
     const wasHandedOver = await device.sharing.shareFile(zipPath, 'application/zip');
-    if (wasHandedOver) await dispatch(ProfileActions.update({ lastExportAt }));
+    if (wasHandedOver ?? (await askIfSent()))
+      await dispatch(ProfileActions.update({ lastExportAt }));
   };
 
 /** Unpacks and checks a file opened from another app. No record changes until `restore`. */

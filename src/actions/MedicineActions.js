@@ -3,6 +3,7 @@ import { undoClosed } from '../reducers/StatusReducer';
 import { dateOf, timestampOf } from '../rules/dates';
 import { applyRecount } from '../rules/marking';
 import { createMedicine, editMedicine, resumeMedicine, retireMedicine } from '../rules/medicines';
+import { selectDays } from '../selectors/doses';
 import { selectMedicine } from '../selectors/medicines';
 import { newId } from '../utilities/newId';
 import { DayActions } from './DayActions';
@@ -28,8 +29,12 @@ const update =
 
 const add = draft => update(null, (_, now) => createMedicine(draft, { newId, now }));
 
-const edit = (id, draft, options) =>
-  update(id, (medicine, now) => editMedicine(medicine, draft, { ...options, newId, now }));
+const edit = (id, draft, options) => (dispatch, getState) =>
+  dispatch(
+    update(id, (medicine, now) =>
+      editMedicine(medicine, draft, { ...options, newId, now, days: selectDays(getState()) })
+    )
+  );
 
 const recount = (id, remainingDoses) =>
   update(id, (medicine, now) => applyRecount(medicine, remainingDoses, timestampOf(now)));

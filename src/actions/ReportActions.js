@@ -1,6 +1,7 @@
 import { reportAsHtml } from '../documents/report';
 import { addDays } from '../rules/dates';
 import { isInHistory } from '../rules/marking';
+import { selectMedicalCard } from '../selectors/medicalCard';
 import { selectEveryMedicine } from '../selectors/medicines';
 import { selectProfile } from '../selectors/profile';
 import { selectNow, selectToday } from '../selectors/status';
@@ -20,6 +21,7 @@ const share =
     const { questions } = await dispatch(AppointmentActions.readDetails(appointmentId));
     const html = reportAsHtml({
       profile: selectProfile(state),
+      allergies: selectMedicalCard(state).allergies,
       medicines: selectEveryMedicine(state),
       doses: doses.filter(dose => isInHistory(dose, selectNow(state))),
       questions: questions.filter(({ asked }) => !asked),

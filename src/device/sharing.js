@@ -2,12 +2,12 @@ import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
 /**
- * Resolves to false if the person closed the sheet, which only iOS can tell: on Android the answer
- * is the other app's, and many say "cancelled" after sending. True does not prove that it was sent.
+ * Resolves to whether an app took it, or to null for unknown: on Android the answer is the other
+ * app's, and many say "cancelled" after sending.
  */
 const share = async content => {
   const { success } = await Share.open({ ...content, failOnCancel: false });
-  return success || Platform.OS === 'android';
+  return !success && Platform.OS === 'android' ? null : success;
 };
 
 export const sharing = {

@@ -16,5 +16,7 @@ it('shares a file by its URL and type', async () => {
 it('believes "cancelled" only on iOS, and does not fail for it', async () => {
   native.open.mockResolvedValueOnce({ success: false, message: 'CANCELED' });
 
-  await expect(sharing.shareText('Hola')).resolves.toBe(Platform.OS === 'android');
+  await expect(sharing.shareText('Hola')).resolves.toBe(
+    Platform.select({ ios: false, android: null })
+  );
 });

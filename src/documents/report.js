@@ -25,7 +25,15 @@ const medicineList = (medicines, today) =>
       })
     );
 
-export const reportAsHtml = ({ profile, medicines, doses, questions, dayCount, today }) =>
+export const reportAsHtml = ({
+  profile,
+  allergies,
+  medicines,
+  doses,
+  questions,
+  dayCount,
+  today,
+}) =>
   printedPage({
     title: t('title'),
     body: [
@@ -37,6 +45,10 @@ export const reportAsHtml = ({ profile, medicines, doses, questions, dayCount, t
           t('ownData'),
         ].filter(Boolean),
       }),
+      section(
+        t('medicalCard:sections.allergies'),
+        allergies ? [printedEntry({ title: allergies })] : []
+      ),
       section(t('medicines'), medicineList(medicines, today)),
       questions.length > 0 &&
         section(

@@ -30,5 +30,6 @@ export const formatAmount = (amount, form) =>
 export const formatBareAmount = (amount, form) =>
   inWords(amount, form, () => '_').replace(/( de)? _/, '');
 
-/** The count that makes a verb agree with an amount: "queda media", "quedan 2". */
-export const verbCountOf = amount => (amount > 0 && amount < 2 ? 1 : Math.floor(amount));
+/** The count that makes a verb agree with an amount: "queda media", "quedan 0,1", "quedan 2". */
+export const verbCountOf = amount =>
+  amount < 2 && NAMED_PARTS[Math.round(amount * 1000) % 1000] ? 1 : amount;

@@ -19,6 +19,7 @@ it.each([
   [9, 'Quedan 9 pastillas'],
   [1, 'Queda 1 pastilla'],
   [0.5, 'Queda media pastilla'],
+  [0.1, 'Quedan 0,1 pastillas'],
   [0, 'No queda nada'],
 ])('says a stock of %d as "%s"', (remainingDoses, words) => {
   expect(describeStock({ remainingDoses, form: 'pastilla' })).toBe(words);

@@ -8,7 +8,8 @@ const t = stringsOf('dates');
 
 /** Each part of the day, with the time at which it starts. */
 const PERIODS = [
-  ['dawn', '00:00'],
+  ['midnight', '00:00'],
+  ['dawn', '00:01'],
   ['morning', '06:00'],
   ['noon', '12:00'],
   ['afternoon', '13:00'],

@@ -1,7 +1,7 @@
 import { formatAtTime, formatDay } from './dateText';
 
 it.each([
-  ['00:00', 'a las 12:00 de la madrugada'],
+  ['00:00', 'a las 12:00 de la medianoche'],
   ['08:05', 'a las 8:05 de la mañana'],
   ['12:30', 'a las 12:30 del mediodía'],
   ['13:00', 'a la 1:00 de la tarde'],

@@ -33,3 +33,8 @@ export const isLongPast = (dose, now) => now > instantOf(dose) + DUE_AFTER;
 
 export const isDue = (dose, now) =>
   dose.expected && now >= instantOf(dose) - DUE_BEFORE && !isLongPast(dose, now);
+
+/** The group that is due and unanswered, or else the latest one whose time has come. */
+export const currentGroup = (groups, now) =>
+  groups.find(doses => doses.some(dose => isAwaited(dose) && isDue(dose, now))) ??
+  groups.findLast(([dose]) => instantOf(dose) <= now);

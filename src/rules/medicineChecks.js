@@ -1,5 +1,6 @@
 import { HOUR, dateOf, instantOf } from './dates';
-import { nextDoses } from './days';
+import { nextDoses, planDay } from './days';
+import { isPending } from './marking';
 import { createMedicine, editMedicine } from './medicines';
 
 /** A smaller move, such as from 9:00 to 8:00, is not worth a question. */
@@ -11,13 +12,18 @@ export const previewMedicine = (saved, draft, options) => ({
   active: true,
 });
 
-/**
- * The next dose, if an edit brings it much closer: when 22:00 becomes 00:00, or a weekly tablet
- * moves to the day after it was taken.
- */
-export const advancedDose = ({ before, after, days, now }) => {
-  const [[planned], [next]] = [before, after].map(medicine =>
-    nextDoses({ medicine, days, today: dateOf(now), now }, 1)
+/** The first dose that Hoy would offer, even one whose time has passed today. */
+const firstOffered = (medicine, days, now) => {
+  const today = dateOf(now);
+  return (
+    planDay([medicine], today, days[today]).find(isPending) ??
+    nextDoses({ medicine, days, today, now }, 1)[0]
   );
+};
+
+/** The next dose, if an edit brings it much closer, as when a weekly tablet moves to the next day. */
+export const advancedDose = ({ before, after, days, now }) => {
+  const planned = firstOffered({ ...before, active: true }, days, now);
+  const next = firstOffered(after, days, now);
   return planned && next && instantOf(planned) - instantOf(next) >= NOTABLE_ADVANCE ? next : null;
 };

@@ -1,11 +1,12 @@
-import { addDays, dateOf, timestampOf, wallClockOf } from './dates';
-import { applyRecount } from './marking';
-import { rowsForTimes } from './scheduleRows';
+import { timestampOf, wallClockOf } from './dates';
+import { idsOf } from './lists';
+import { applyRecount, isMarked } from './marking';
+import { rowsForTimes, startingNow } from './scheduleRows';
 
 export const createMedicine = (draft, { newId, now }) => ({
   ...draft,
   id: newId(),
-  times: rowsForTimes([], draft.times, { newId, since: wallClockOf(now) }),
+  times: draft.times.map(time => ({ id: newId(), time, since: wallClockOf(now) })),
   countedAt: null,
   countNumber: 0,
   active: true,
@@ -17,23 +18,22 @@ export const createMedicine = (draft, { newId, now }) => ({
  * The draft's stock counts only if the person changed it, since a dose may have been marked from an
  * alert while the form was open. `fromTomorrow` holds back the added times alone.
  */
-export const editMedicine = (medicine, draft, { newId, now, recounted, fromTomorrow }) => {
-  const since = fromTomorrow ? { date: addDays(dateOf(now), 1), time: '00:00' } : wallClockOf(now);
+export const editMedicine = (medicine, draft, { newId, now, days, recounted, fromTomorrow }) => {
+  const markedIds = idsOf(Object.values(days).flat().filter(isMarked));
   const edited = {
     ...medicine,
     ...draft,
     remainingDoses: medicine.remainingDoses,
-    times: rowsForTimes(medicine.times, draft.times, { newId, since }),
+    times: rowsForTimes(medicine, draft.times, { newId, now, markedIds, fromTomorrow }),
   };
   return recounted ? applyRecount(edited, draft.remainingDoses, timestampOf(now)) : edited;
 };
 
-/** Its times start again now, so that nothing from the pause reads "sin marcar". */
-export const resumeMedicine = (medicine, now) => {
-  const since = wallClockOf(now);
-  const times = medicine.times.map(row => (row.since.date > since.date ? row : { ...row, since }));
-  return { ...medicine, active: true, times };
-};
+export const resumeMedicine = (medicine, now) => ({
+  ...medicine,
+  active: true,
+  times: medicine.times.map(row => startingNow(row, now)),
+});
 
 /** What stays of a medicine deleted with its history kept. */
 export const retireMedicine = (medicine, now) => ({

@@ -11,8 +11,8 @@ const EXTENSION = /[ ,;]*(?:ext(?:ension)?|anexo|int(?:erno)?|x)[.:]? ?(\d{1,6})
 /** Prefixes that people still write, but that are no longer part of the number. */
 const OLD_PREFIXES = { MX: /^(044|045|01)(?=\d{10}$)/, CL: /^0(?=\d{9}$)/ };
 
-/** "131 - 132", "112 061": joined, these would dial a wrong number. */
-const SEVERAL_CODES = /^([01]\d\d|911)([ .-]+([01]\d\d|911))+$/;
+/** "131 - 132", "112 061": joined, these would dial a wrong number. Europe's 116 lines are one. */
+const SEVERAL_CODES = /^(?!116 (000|111|117|123)$)([01]\d\d|911)([ .-]+([01]\d\d|911))+$/;
 
 const withoutPunctuation = text => text.replace(/[ .()/\u2010-\u2015\u2212-]/g, '');
 

@@ -63,12 +63,12 @@ export const isCurrent = (medicine, date) =>
 
 export const isAsNeeded = ({ frequency }) => frequency.kind === 'asNeeded';
 
-/**
- * A dose is named by its schedule row and its date, never by an instant, so travel or an edited
- * time cannot double it. It copies what it shows, so later edits cannot rewrite history.
- */
+/** Never an instant, so travel or an edited time cannot double a dose. */
+export const doseIdOf = (date, rowId) => `${date}/${rowId}`;
+
+/** A dose copies what it shows, so that later edits cannot rewrite history. */
 const createDose = (medicine, { rowId, date, time, expected }) => ({
-  id: `${date}/${rowId}`,
+  id: doseIdOf(date, rowId),
   medicineId: medicine.id,
   date,
   time,

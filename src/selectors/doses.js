@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { hoySections, isDue } from '../rules/hoy';
+import { currentGroup, hoySections } from '../rules/hoy';
 import { idsOf, sortBy } from '../rules/lists';
-import { isMarked, isPending } from '../rules/marking';
+import { isMarked } from '../rules/marking';
 import { dateOfDoseId } from '../rules/schedules';
 import { selectMedicines } from './medicines';
 import { selectNow, selectToday } from './status';
@@ -41,11 +41,9 @@ export const selectHoySections = createSelector(
   }
 );
 
-/** The first dose of the group that is due and unanswered, when other groups come before it. */
+/** The first dose of the group that Hoy opens at, when other groups come before it. */
 export const selectDueGroupId = state => {
   const groups = selectHoySections(state).flatMap(section => section.groups);
-  const due = groups.find(doses =>
-    doses.some(dose => isPending(dose) && isDue(dose, selectNow(state)))
-  );
-  return due && due !== groups[0] ? due[0].id : null;
+  const current = currentGroup(groups, selectNow(state));
+  return current && current !== groups[0] ? current[0].id : null;
 };

@@ -8,7 +8,8 @@ export const createTapGuard = radius => {
   let last = null;
 
   return {
-    isSecondTap: ({ timeStamp, nativeEvent: { pageX, pageY } }) => {
+    isSecondTap: ({ timeStamp, nativeEvent }) => {
+      const { pageX, pageY } = nativeEvent ?? {};
       // A screen reader or a keyboard presses with no position.
       if (!pageX) return false;
       const isSecond =

@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 it('shows the number and the text before anything is opened', () => {
   expect(text('+34 612 34 56 78')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Texto del mensaje')).toHaveDisplayValue('Hola, Ana. Soy Rosa.');
+  expect(screen.getByLabelText('Texto del mensaje')).toHaveDisplayValue('Hola, soy Rosa.');
   expect(otherApps.opened).toEqual([]);
 });
 

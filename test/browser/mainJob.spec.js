@@ -73,3 +73,11 @@ test('Hoy opens at the doses that are due', async ({ person, page }) => {
 
   await expect(person.text('Ahora · 8:00 de la noche')).toBeInViewport();
 });
+
+test('a choice can be made with the keyboard', async ({ person }) => {
+  await person.control('Añadir medicina').press('Enter');
+
+  await person.control('Todos los días').press('Enter');
+
+  await expect(person.control('Todos los días')).toBeChecked();
+});

@@ -52,9 +52,9 @@ export const medicineForm = fc
   .tuple(plan, fc.oneof({ arbitrary: withOwnTimes, weight: 5 }, { arbitrary: byHours, weight: 1 }))
   .map(([base, frequency]) => ({ ...base, ...frequency, remainingDoses: '1000' }));
 
-/** Two lists of as many times. */
+/** Two lists of as many times, with no move across midnight between them. */
 export const movedTimes = fc.integer({ min: 1, max: 4 }).chain(count => {
-  const times = fc.subarray(TIMES, { minLength: count, maxLength: count });
+  const times = fc.subarray(TIMES.slice(0, -1), { minLength: count, maxLength: count });
   return fc.tuple(times, times);
 });
 

@@ -24,7 +24,6 @@ export const PhotoSheet = ({ uri, name, canDelete, onClose }) => {
           label={isZoomed ? t('zoomOut') : t('zoomIn')}
           onPress={() => setIsZoomed(!isZoomed)}
         />
-        {isZoomed && <Button label={t('back')} onPress={() => onClose()} />}
         {canDelete && !isZoomed && (
           <Button kind="danger" label={t('delete')} onPress={() => onClose(true)} />
         )}

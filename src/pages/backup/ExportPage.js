@@ -24,9 +24,13 @@ export const ExportPage = () => {
       answers: [{ label: t('gaps.confirm') }],
     });
 
+  const askIfSent = () =>
+    ask({ title: t('wasSent'), answers: [{ kind: 'main', label: t('yes') }], closeLabel: t('no') });
+
   const exportAll = async () => {
     const zip = await wait(t('packing'), onProgress => dispatch(BackupActions.pack(onProgress)));
-    if (await confirmGaps(zip.unreadableMonths)) await dispatch(BackupActions.share(zip));
+    if (await confirmGaps(zip.unreadableMonths))
+      await dispatch(BackupActions.share(zip, askIfSent));
   };
 
   return (

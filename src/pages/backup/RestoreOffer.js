@@ -11,13 +11,13 @@ import { createTurns } from '../../utilities/turns';
 import { useAsk, useWait } from '../../widgets';
 
 /** Offers to restore each file that another app opens with Todo a Mano. It shows only sheets. */
-export const RestoreOffer = ({ url = null, onTaken }) => {
+export const RestoreOffer = ({ url = null, hasUnreadRecords, onTaken }) => {
   const { t } = useTranslation('backup');
   const dispatch = useDispatch();
   const ask = useAsk();
   const wait = useWait();
   const attempt = useAttempt();
-  const isInUse = useSelector(selectIsSetUp);
+  const isInUse = useSelector(selectIsSetUp) || hasUnreadRecords;
   const [inTurn] = useState(createTurns);
 
   const offer = async () => {
@@ -51,5 +51,6 @@ export const RestoreOffer = ({ url = null, onTaken }) => {
 
 RestoreOffer.propTypes = {
   url: PropTypes.string,
+  hasUnreadRecords: PropTypes.bool.isRequired,
   onTaken: PropTypes.func.isRequired,
 };

@@ -96,3 +96,12 @@ it('names a month that cannot be read before exporting the rest', async () => {
 
   expect(text(/No se pudieron leer las tomas de noviembre de 2026/)).toBeOnTheScreen();
 });
+
+it('asks whether the copy was saved when the phone cannot tell', async () => {
+  const { sharing } = await showHoy();
+  sharing.shareFile.mockResolvedValue(null);
+
+  await pressEach('Más', 'Ajustes', 'Hacer una copia', 'Exportar mis datos', 'No');
+
+  expect(text('Aún no hay ninguna copia')).toBeOnTheScreen();
+});

@@ -12,7 +12,7 @@ import { PhoneSummary } from './PhoneSummary';
 export const ReviewSheet = ({ way, contact, onClose }) => {
   const { t } = useTranslation('contacts');
   const { fullName } = useSelector(selectProfile);
-  const [text, setText] = useState(t('review.greeting', { name: contact.name, sender: fullName }));
+  const [text, setText] = useState(t('review.greeting', { sender: fullName }));
   const isWritten = ['sms', 'whatsApp'].includes(way);
   const { error } = parseNotes(text);
 

@@ -131,12 +131,13 @@ describe('editing', () => {
     expect(control('Tomada: Metformina, 8:00 de la noche')).toBeOnTheScreen();
   });
 
-  it('asks before a night dose is moved to just after midnight', async () => {
-    await showHoy({ now: '2027-01-11T22:00', medicines: [{ times: ['22:00'] }] });
+  it('asks before a weekly tablet is moved to the day after it was taken', async () => {
+    const { clock } = await showHoy({ medicines: [{ days: 'weekdays', weekdays: [1] }] });
     await press('Tomada');
+    await happen(() => clock.set('2027-01-12T10:00'));
     await openForm();
-    await press('10:00 de la noche');
-    await pick('Otra hora', '00:00');
+    await press('Lunes');
+    await press('Martes');
 
     await press('Guardar');
 

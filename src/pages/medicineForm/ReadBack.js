@@ -29,7 +29,7 @@ export const ReadBack = ({ medicine: saved = null }) => {
   if (!draft) return null;
   if (isAsNeeded(draft)) return <Notice kind="info" text={t('asNeededNote')} />;
 
-  const medicine = previewMedicine(saved, draft, { newId, now });
+  const medicine = previewMedicine(saved, draft, { newId, now, days });
   const doses = nextDoses({ medicine, days, today, now }, DOSES_SHOWN);
 
   return (

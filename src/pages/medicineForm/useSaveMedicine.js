@@ -40,10 +40,15 @@ export const useSaveMedicine = medicine => {
     return confirm('alreadyEnded', { date: formatDay(draft.endDate, today) });
   };
 
+  const addsTime = draft => draft.times.length > medicine.times.length;
+
+  /** An added time is meant to come sooner, and has its own question. */
   const confirmAdvance = draft => {
+    if (addsTime(draft)) return true;
     const lastTakenAt = selectLastTakenAt(getState(), medicine.id);
-    const after = previewMedicine(medicine, draft, { newId, now });
-    const next = advancedDose({ before: medicine, after, days: selectDays(getState()), now });
+    const days = selectDays(getState());
+    const after = previewMedicine(medicine, draft, { newId, now, days });
+    const next = advancedDose({ before: medicine, after, days, now });
     if (!next || !lastTakenAt) return true;
     return confirm('advanced', {
       last: formatDayAndTime(wallClockOf(lastTakenAt), today),
@@ -59,11 +64,9 @@ export const useSaveMedicine = medicine => {
     });
 
   /** Resolves to 'today' or 'tomorrow', or to null if the person goes back to the form. */
-  const chooseStart = async draft => {
+  const chooseStart = draft => {
     const marked = selectMarkedToday(getState(), medicine.id);
-    if (marked.length === 0 || draft.times.length <= medicine.times.length) {
-      return (await confirmAdvance(draft)) && 'today';
-    }
+    if (marked.length === 0 || !addsTime(draft)) return 'today';
     return ask({
       title: t('addedTime.title'),
       paragraphs: [t('addedTime.message'), ...marked.map(describeMarked)],
@@ -76,8 +79,8 @@ export const useSaveMedicine = medicine => {
     if (!medicine) return dispatch(MedicineActions.add(draft));
 
     const start = await chooseStart(draft);
-    if (!start) return false;
-    const options = { recounted, fromTomorrow: start === 'tomorrow' };
-    return dispatch(MedicineActions.edit(medicine.id, draft, options));
+    const fromTomorrow = start === 'tomorrow';
+    if (!start || !(await confirmAdvance(draft))) return false;
+    return dispatch(MedicineActions.edit(medicine.id, draft, { recounted, fromTomorrow }));
   };
 };

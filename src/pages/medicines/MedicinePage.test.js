@@ -14,7 +14,7 @@ it('shows the history', () => {
 });
 
 it('shows the date that the stock lasts until', () => {
-  expect(text('Hay hasta el 20 de enero')).toBeOnTheScreen();
+  expect(text('Alcanza hasta el 20 de enero')).toBeOnTheScreen();
 });
 
 it('adjusts the stock', async () => {

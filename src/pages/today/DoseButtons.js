@@ -18,6 +18,7 @@ export const DoseButtons = ({ dose, name, isMain }) => {
   const today = useSelector(selectToday);
   const now = useSelector(selectNow);
   const about = t('about', { name, when: describeWhen(dose, today) });
+  const isLate = isLongPast(dose, now);
   const mark = status => dispatch(DoseActions.mark([dose.id], status));
 
   return (
@@ -27,8 +28,8 @@ export const DoseButtons = ({ dose, name, isMain }) => {
         <DoseStatus
           dose={dose}
           name={name}
-          text={t('question')}
-          canCorrect={isLongPast(dose, now)}
+          text={isLate ? t('questionBesideButton') : t('question')}
+          canCorrect={isLate}
         />
       )}
       <ButtonRow>

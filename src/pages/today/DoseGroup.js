@@ -13,6 +13,7 @@ import { DoseRow } from './DoseRow';
 import { TakeAll } from './TakeAll';
 
 const PERIOD_ICONS = {
+  midnight: 'weather-night',
   dawn: 'weather-night',
   morning: 'weather-sunset-up',
   noon: 'white-balance-sunny',

@@ -17,7 +17,7 @@ export const MedicineAtHand = ({ medicine, dose }) => {
 
   return (
     <View style={localStyles.row}>
-      <View style={localStyles.words}>
+      <View style={[localStyles.words, isLarge && localStyles.apart]}>
         <AppText variant="heading">{medicine.name}</AppText>
         <Lines variant="strong" lines={isLarge ? facts : [joinFacts(facts)]} />
         <Lines tone="soft" lines={[medicine.notes, describeStock(medicine)]} />
@@ -30,6 +30,7 @@ export const MedicineAtHand = ({ medicine, dose }) => {
 const localStyles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
   words: { flexGrow: 1, maxWidth: '100%' },
+  apart: { gap: SPACE.medium },
 });
 
 MedicineAtHand.propTypes = {

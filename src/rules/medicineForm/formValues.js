@@ -73,19 +73,21 @@ export const medicineToForm = medicine => {
   return { ...values, endDate: picksEndDate(values) ? medicine.endDate : null };
 };
 
-/** Which choices make the plan count its days from the first one, as text to compare. */
-const countedBy = values =>
-  [countsFromStart(values) && chosenKind(values), chosenVariation(values) === 'step' && 'step']
-    .filter(Boolean)
-    .join();
+/** The choices that make a plan count its days from the first one. */
+const countsIn = values => [
+  ...(countsFromStart(values) ? [chosenKind(values)] : []),
+  ...(chosenVariation(values) === 'step' ? ['step'] : []),
+];
 
 /**
  * When a running medicine becomes a taper, a cycle or a course, that starts today. Counted from the
- * medicine's old first day, it could be half over, or finished, as soon as it was saved.
+ * medicine's old first day, it could be half over, or finished, as soon as it was saved. A count
+ * that is already running is never started again.
  */
 export const startDateAfterChoice = (values, opened, today) => {
   if (opened.startDate >= today) return values.startDate;
-  const isNewCount = ![countedBy(opened), ''].includes(countedBy(values));
+  const counts = countsIn(values);
+  const isNewCount = counts.length > 0 && !counts.some(count => countsIn(opened).includes(count));
   if (isNewCount) return values.startDate === opened.startDate ? today : values.startDate;
   return values.startDate === today ? opened.startDate : values.startDate;
 };

@@ -53,8 +53,9 @@ export const FormPage = ({
   useLeaveGuard(formik.dirty && !isDestructive, isDone);
 
   const submit = () => {
+    if (formik.isSubmitting) return;
     focus.awaitError();
-    return formik.submitForm();
+    formik.submitForm();
   };
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
 
+/** Going back twice in a row is often meant, and loses nothing. */
 export const BackButton = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();

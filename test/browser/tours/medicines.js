@@ -1,5 +1,5 @@
 const details = async (person, look) => {
-  await look('medicines', 'Hay hasta el');
+  await look('medicines', 'Alcanza hasta el');
   await person.press(/^Hidroclorotiazida/);
   await look('medicine', 'Corregir');
   await person.press('Ajustar existencias');

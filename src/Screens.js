@@ -14,7 +14,7 @@ const renderCrash = ({ resetErrorBoundary }) => (
 );
 
 /** The app once its records have opened, or have failed to with an `error`. */
-export const OpenApp = ({ error = null, onRetry, children }) => {
+export const Screens = ({ error = null, onRetry, children }) => {
   const { theme, textScale } = useSelector(selectProfile);
 
   return (
@@ -34,7 +34,7 @@ export const OpenApp = ({ error = null, onRetry, children }) => {
   );
 };
 
-OpenApp.propTypes = {
+Screens.propTypes = {
   error: PropTypes.instanceOf(Error),
   onRetry: PropTypes.func.isRequired,
   children: PropTypes.node.isRequired,
