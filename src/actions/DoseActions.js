@@ -1,4 +1,4 @@
-import { dosesMarked } from '../reducers/RegimenReducer';
+import { daysReplanned, dosesMarked } from '../reducers/RegimenReducer';
 import { undoClosed, undoOffered } from '../reducers/StatusReducer';
 import { MINUTE, timestampOf, wallClockOf } from '../rules/dates';
 import { idsOf } from '../rules/lists';
@@ -6,7 +6,7 @@ import { isPending } from '../rules/marking';
 import { STATUS, createAsNeededDose, dateOfDoseId } from '../rules/schedules';
 import { selectDoses, selectLastTakenAt } from '../selectors/doses';
 import { selectMedicine } from '../selectors/medicines';
-import { selectLastMark, selectNow } from '../selectors/status';
+import { selectLastMark, selectNow, selectToday } from '../selectors/status';
 import { newId } from '../utilities/newId';
 import { DayActions } from './DayActions';
 import { ReminderActions } from './ReminderActions';
@@ -45,10 +45,15 @@ const takeAsNeeded =
     await dispatch(ReminderActions.saveAndSync());
   };
 
-const correct = (doseIds, correction) => dispatch => {
+/** A dose that is no longer marked follows the schedule again, which may have changed meanwhile. */
+const applyCorrection = (doses, correction) => (dispatch, getState) => {
   dispatch(undoClosed());
-  return dispatch(change(doseIds, doses => dosesMarked({ doses, mark: correction })));
+  dispatch(dosesMarked({ doses, mark: correction }));
+  if (isPending(correction)) dispatch(daysReplanned(selectToday(getState())));
 };
+
+const correct = (doseIds, correction) =>
+  change(doseIds, doses => applyCorrection(doses, correction));
 
 const undo = () => async (dispatch, getState) => {
   const lastMark = selectLastMark(getState());

@@ -59,3 +59,11 @@ it('does not follow up a past dose that an edit has just made', async () => {
 
   expect(app.alertTimesOn('2027-01-12')).toEqual([]);
 });
+
+it('puts a dose at its new time when its mark is taken back', async () => {
+  const app = await editAt('08:05', { times: ['08:00'] }, { times: ['20:00'] });
+
+  await app.correct(app.doses()[0], 'pendiente');
+
+  expect(app.doses()).toMatchObject([{ time: '20:00', status: 'pendiente' }]);
+});

@@ -35,6 +35,10 @@ export const regimenSlice = createSlice({
       state.days = days;
       if (!(state.generatedThrough > generatedThrough)) state.generatedThrough = generatedThrough;
     },
+    daysReplanned: (state, { payload: today }) => {
+      const { medicines, days } = original(state);
+      state.days = replanDays(Object.values(medicines), days, today);
+    },
     dayReopened: (state, { payload: { date, doses } }) => {
       state.days[date] = doses;
     },
@@ -60,6 +64,7 @@ export const {
   medicineErased,
   historyErased,
   daysRolled,
+  daysReplanned,
   dayReopened,
   dosesMarked,
 } = regimenSlice.actions;

@@ -1,10 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { MINUTE } from '../rules/dates';
+import { MINUTE, dateOf } from '../rules/dates';
 
 /** True only while the app runs, and never stored: storing `writeFailed` would loop. */
 const initialState = {
   now: 0,
+  today: null,
   writeFailed: false,
   /** 'granted', 'inexact', 'denied' or 'failed'. */
   alerts: 'granted',
@@ -21,6 +22,7 @@ export const statusSlice = createSlice({
   reducers: {
     clockRead: (state, { payload: now }) => {
       state.now = now - (now % MINUTE);
+      state.today = dateOf(now);
     },
     writeSettled: (state, { payload: { failed } }) => {
       state.writeFailed = failed;

@@ -42,12 +42,12 @@ const toEntry = ({ id, at, records }) => ({ id, at, recordIds: idsOf(records) })
  */
 export const planSync = ({ due, upcoming, now }, entries, unshownIds) => {
   const unanswered = new Set(due.flatMap(({ records }) => idsOf(records)));
-  const untouched = entries
-    .filter(({ id, at }) => at <= now && !idsOf(upcoming).includes(id))
-    .filter(({ recordIds }) => recordIds.length > 0 && recordIds.every(id => unanswered.has(id)));
-  const rewritten = due.filter(
-    ({ id }) => unshownIds.includes(id) && !idsOf(untouched).includes(id)
+  const past = entries.filter(({ id, at }) => at <= now && !idsOf(upcoming).includes(id));
+  const untouched = past.filter(
+    ({ recordIds }) => recordIds.length > 0 && recordIds.every(id => unanswered.has(id))
   );
+  const outdatedIds = idsOf(past.filter(entry => !untouched.includes(entry)));
+  const rewritten = due.filter(({ id }) => outdatedIds.includes(id) && unshownIds.includes(id));
 
   const toSchedule = [...rewritten, ...upcoming];
   const wanted = [...untouched, ...toSchedule.map(toEntry)];

@@ -1,11 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
-
-import { dateOf } from '../rules/dates';
-
 /** The start of the current minute. */
 export const selectNow = state => state.status.now;
 
-export const selectToday = createSelector([selectNow], dateOf);
+export const selectToday = state => state.status.today;
 
 export const selectWriteFailed = state => state.status.writeFailed;
 

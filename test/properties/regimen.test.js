@@ -11,7 +11,7 @@ import { everythingIn } from '../support/backups';
 import { launchAt, relaunch } from '../support/launch';
 import { START, anyStep, medicineForm, movedTimes } from './arbitraries';
 
-const RUNS = { seed: 20270111, numRuns: 40 };
+const RUNS = { seed: 20270111, numRuns: 60 };
 
 const oneOf = (items, pick) => items[pick % items.length];
 
