@@ -1,17 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { useAsk } from '../widgets';
+import { useAskToDelete } from '../widgets';
 
 /** `remove({ title, message, action })` asks first, and resolves to whether it went ahead. */
 export const useConfirmedDelete = () => {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
-  const ask = useAsk();
+  const askToDelete = useAskToDelete();
 
   return async ({ title, message, action }) => {
-    const answers = [{ kind: 'danger', label: t('delete') }];
-    if (!(await ask({ title, paragraphs: [message], answers }))) return false;
+    if (!(await askToDelete(title, message))) return false;
     await dispatch(action);
     return true;
   };

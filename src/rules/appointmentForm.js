@@ -1,4 +1,5 @@
 import { parseLine, parseNotes, readFields, readSections, required } from './fields';
+import { objectFrom } from './lists';
 
 export const questionField = id => `question@${id}`;
 
@@ -24,7 +25,7 @@ export const appointmentToForm = (appointment, { notes, questions, attachments }
 export const readQuestions = values => {
   const fields = values.questions.map(({ id }) => questionField(id));
   const { value, errors } = readFields(
-    Object.fromEntries(fields.map(field => [field, parseNotes(values[field] ?? '')]))
+    objectFrom(fields, field => parseNotes(values[field] ?? ''))
   );
   if (errors) return { errors };
   const questions = values.questions.map(each => ({

@@ -1,3 +1,5 @@
+import { mapValues } from './lists';
+
 /** Every parser returns `{ value }`, or `{ error }` with a code that names the cause. */
 
 const LIMITS = { name: 80, line: 200, notes: 4000 };
@@ -25,7 +27,7 @@ export const readFields = results => {
   const failed = fields.filter(([, { error }]) => error);
   return failed.length > 0
     ? { errors: Object.fromEntries(failed.map(([name, { error }]) => [name, error])) }
-    : { value: Object.fromEntries(fields.map(([name, { value }]) => [name, value])) };
+    : { value: mapValues(results, ({ value }) => value) };
 };
 
 /** Joins the sections of a long form, each already read with `readFields`. */

@@ -44,5 +44,6 @@ export { Page } from './page/Page';
 
 export { Sheet } from './sheets/Sheet';
 export { useAsk } from './sheets/useAsk';
+export { useAskToDelete } from './sheets/useAskToDelete';
 export { useWait } from './sheets/useWait';
 export { usePicker } from './sheets/usePicker';

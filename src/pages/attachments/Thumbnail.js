@@ -7,7 +7,7 @@ import { useDevice } from '../../context/DeviceContext';
 import { useShowSheet } from '../../context/SheetContext';
 import { attachmentPath } from '../../database/folders';
 import { RADIUS } from '../../globalStyles';
-import { Touchable, useAsk } from '../../widgets';
+import { Touchable, useAskToDelete } from '../../widgets';
 import { PhotoSheet } from './PhotoSheet';
 
 /** A small photo that opens full screen, where it can be deleted if `onDelete` is given. */
@@ -16,13 +16,12 @@ export const Thumbnail = ({ file, name, onDelete = null }) => {
   const { colors } = useAppearance();
   const { files } = useDevice();
   const showSheet = useShowSheet();
-  const ask = useAsk();
+  const askToDelete = useAskToDelete();
   const uri = files.uriOf(attachmentPath(files, file));
 
   const view = async () => {
     const wantsDelete = await showSheet(PhotoSheet, { uri, name, canDelete: Boolean(onDelete) });
-    const answers = [{ kind: 'danger', label: t('delete') }];
-    if (wantsDelete && (await ask({ title: t('deletePhoto'), answers }))) await onDelete();
+    if (wantsDelete && (await askToDelete(t('deletePhoto')))) await onDelete();
   };
 
   return (

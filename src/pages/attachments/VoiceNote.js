@@ -4,20 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/useAttempt';
 import { formatSeconds } from '../../localization/dateText';
 import { attachmentShape } from '../../shapes';
-import { Button, ButtonRow, CardSection, ProgressBar, Summary, useAsk } from '../../widgets';
+import {
+  Button,
+  ButtonRow,
+  CardSection,
+  ProgressBar,
+  Summary,
+  useAskToDelete,
+} from '../../widgets';
 import { usePlayback } from './usePlayback';
 
 export const VoiceNote = ({ note, name, onDelete, children = null }) => {
   const { t } = useTranslation('attachments');
-  const ask = useAsk();
+  const askToDelete = useAskToDelete();
   const attempt = useAttempt();
   const { isPlaying, seconds, play, pause } = usePlayback(note.file);
   const progress = { position: formatSeconds(seconds), length: formatSeconds(note.durationSec) };
 
   const remove = async () => {
     await pause();
-    const answers = [{ kind: 'danger', label: t('delete') }];
-    if (await ask({ title: t('deleteVoiceNote'), answers })) await onDelete();
+    if (await askToDelete(t('deleteVoiceNote'))) await onDelete();
   };
 
   return (
